@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { text } from '../common/fields';
+
+export const MAX_INTERESTS = 50;
+
+/** Interests as typed. Each entry may be a list or a sentence; the reader makes them canonical. */
+export const typedInterests = z
+  .array(text('An interest', 1000), 'Interests must be a list')
+  .max(MAX_INTERESTS, `List at most ${MAX_INTERESTS} interests`);
+
+/** `interests` replaces the whole list; the other two change it. */
+export const interestEdits = {
+  interests: typedInterests,
+  addInterests: typedInterests,
+  removeInterests: typedInterests,
+};
+
+/** An exec's ruling that one interest is read as another in this chapter. */
+export const interestMerge = z.object({ from: z.string(), to: z.string() });
+export type InterestMerge = z.infer<typeof interestMerge>;
