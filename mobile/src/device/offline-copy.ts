@@ -1,0 +1,2 @@
+/** Lets the app reopen with no connection. A phone has its code installed already. */
+export function keepAppOffline(): void {}
