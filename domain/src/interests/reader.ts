@@ -1,18 +1,47 @@
-import { fold } from '../common/fold';
 import { uniqueBy } from '../common/lists';
+import { wordingsByKey } from './catalogue';
+import { wantedItems } from './items';
+import { meaningsOf } from './meaning';
+import { findPhrases } from './phrases';
+import { renamesOf } from './renames';
 import type { InterestMerge } from './schema';
+import { tidySpelling } from './spelling';
+import { phraseKey, tokenize } from './tokens';
 
-/** Two interests are the same when their keys are equal. */
-export const interestKey = fold;
+/** Two interests are the same when their keys are equal. Case, hyphens and plurals don't count. */
+export const interestKey = phraseKey;
 
-/** Turns what people typed into canonical interests, each once. */
+/** The catalogue's name for a phrase, if the whole phrase is one of its wordings. */
+export const knownInterest = (phrase: string): string | null =>
+  wordingsByKey().get(phraseKey(phrase))?.entry.name ?? null;
+
+const MAX_REREADS = 4;
+const SAYS_NOTHING = /^(?:[a-z]|[\d.]*|([a-z])\1+)$/;
+
+function readEntry(text: string, renames: ReadonlyMap<string, string>, rereads = 0): string[] {
+  const key = phraseKey(text);
+  const whole = renames.get(key) ?? wordingsByKey().get(key)?.entry.name;
+  if (whole) return [whole];
+  if (SAYS_NOTHING.test(key) || rereads > MAX_REREADS) return [];
+
+  return wantedItems(findPhrases(tokenize(text), renames))
+    .flatMap(meaningsOf)
+    .flatMap((meaning) => {
+      if (typeof meaning === 'string') return [meaning];
+      const name = tidySpelling(meaning.flatMap(({ tokens }) => tokens));
+      // Stored names are read again on every edit, so keep only one that reads as itself.
+      return name === text ? [name] : readEntry(name, renames, rereads + 1);
+    });
+}
+
+/** Turns what people typed into canonical interests, each once. Reading those changes nothing. */
 export function readInterests(
   typed: readonly string[],
   merges: readonly InterestMerge[] = [],
 ): string[] {
-  const names = typed.flatMap((entry) => entry.split(/[,;]/)).map((name) => name.trim());
-  const merged = names
-    .filter(Boolean)
-    .map((name) => merges.find(({ from }) => fold(from) === fold(name))?.to ?? name);
-  return uniqueBy(merged, interestKey);
+  const renames = renamesOf(merges);
+  const names = typed
+    .flatMap((entry) => readEntry(entry, renames))
+    .map((name) => renames.get(phraseKey(name)) ?? name);
+  return uniqueBy(names, interestKey);
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { text } from '../common/fields';
 
 export const MAX_INTERESTS = 50;
+export const MAX_INTEREST_LENGTH = 40;
 
 /** Interests as typed. Each entry may be a list or a sentence; the reader makes them canonical. */
 export const typedInterests = z

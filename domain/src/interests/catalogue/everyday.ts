@@ -1,0 +1,139 @@
+import type { Shelf } from './shelf';
+
+export const food: Shelf = {
+  cooking: `
+Cooking +eating: cook, chef, culinary, culinary arts, cookery, recipes, making food, make food, making dinner, cooking food, meal prep, meal prepping, cookbooks
+Baking +sweets: bake, baking cookies, baking cakes, bake cookies, making desserts, making cookies
+Bread making: sourdough, baking bread, making bread, bread baking, ~bread
+Cake decorating +sweets: decorating cakes, cookie decorating
+Barbecue +eating: bbq, barbeque, grilling, grill, smoking meat, cookouts
+Hosting +friends: dinner parties, charcuterie, ~entertaining
+Vegetarian food +eating: vegetarian, vegan, vegan food, veganism, plant based`,
+  eating: `
+Food +cooking +sweets: eating, eat, foodie, snacks, snacking, trying new foods, cuisine, street food
+Restaurants: eating out, eat out, dining out, ~dining, out to eat, out to dinner, out for dinner, food trucks, food spots, places to eat
+Brunch: breakfast
+Pizza
+Sushi
+Mexican food: tacos, burritos, chipotle, tex mex
+Italian food: pasta
+Asian food: ramen, pho, thai food, chinese food, japanese food, korean food, korean bbq, kbbq, hot pot, dumplings, dim sum
+Indian food: biryani
+Burgers: fast food, chick fil a, in n out
+Chicken wings: ~wings, fried chicken
+Seafood: crawfish
+Steak
+Spicy food: hot sauce
+~Cheese
+Farmers markets +shopping`,
+  sweets: `
+Desserts +eating: sweets, sweet treats, ~cookies, ~cake, cupcakes, pastries, donuts, ~candy, bakeries
+Ice cream +eating: gelato, froyo
+Chocolate +eating`,
+  drinks: `
+Coffee: espresso, lattes, cold brew, starbucks, dunkin, caffeine, barista
+Coffee shops +eating: cafes, cafe hopping
+Tea: chai
+Matcha
+Boba: bubble tea, boba tea, milk tea
+Smoothies: acai, acai bowls
+Wine: wine tasting, wineries
+Craft beer: beer, breweries, homebrewing, brewing beer
+Cocktails: mixology, bartending, mocktails, whiskey`,
+};
+
+export const social: Shelf = {
+  friends: `
+Time with friends +going-out +family: friends, hanging out, hang out, hanging with friends, socializing, socialising, socialize, socialise, being social, friendship, besties, buddies
+Meeting people +going-out: meet people, meeting new people, meet new people, making friends, make friends, making new friends, make new friends, ~people
+Conversation: ~talking, chatting, yapping, talking to people, deep talks, texting
+People watching: watching people
+Greek life +campus: sisterhood, brotherhood`,
+  family: `
+Family: family time, ~kids, my kids, my children, ~children, grandkids, grandchildren, siblings, parenting, my wife, my husband, my son, my daughter, nieces, nephews, loved ones
+Genealogy +history: family history, ancestry`,
+  'going-out': `
+Going out +friends: go out, nightlife, nights out, clubbing, ~bars, bar hopping, ~pubs, ~drinking
+Parties +friends: partying
+Event planning +campus: party planning, planning events, planning parties, organizing events`,
+  resting: `
+Sleeping: sleep, naps, napping, sleeping in
+Relaxing: relax, relaxation, chilling, ~chill, ~resting, lounging, bed rotting, alone time, staying home, homebody, daydreaming`,
+  home: `
+Organizing: organising, ~organization, cleaning, tidying, decluttering
+DIY +making +crafts: do it yourself, home improvement, home renovation, renovating, fixing things, upcycling, flipping furniture, furniture restoration`,
+  collecting: `
+~Collecting: collectibles, funko pops, action figures, figurines
+Coin collecting: ~coins, collecting coins, numismatics
+Stamp collecting: ~stamps, collecting stamps, philately
+Antiques +shopping: antiquing, estate sales`,
+};
+
+export const style: Shelf = {
+  shopping: `
+Shopping +fashion: ~shop, to shop, ~mall, retail therapy, target runs
+Thrifting +fashion: thrift, thrift stores, thrift shopping, thrift shops, vintage clothes, vintage clothing, vintage shopping, flea markets, depop, garage sales`,
+  fashion: `
+Fashion +beauty: clothes, clothing, outfits, ~style, ~styling, dressing up, streetwear
+Fashion design +design +needlecraft: designing clothes, fashion designing
+Sneakers +collecting: sneakerhead, ~shoes, jordans, tennis shoes, basketball shoes, running shoes
+Jewelry: jewellery
+~Modeling: ~modelling
+Pageants +beauty
+Tattoos +visual-art: piercings`,
+  beauty: `
+Makeup +fashion: cosmetics, ~beauty, sephora
+Skincare
+Nail art: ~nails, doing nails, manicures, painting nails, painting my nails
+Hair styling: ~hair, doing hair, braiding, barbering, cutting hair
+Fragrance: perfume, cologne`,
+};
+
+export const animals: Shelf = {
+  animals: `
+Animals +nature: wildlife, zoos, zoology
+Pets
+Dogs: puppies, doggos, pups, dog mom, dog dad, dog walking, walking my dog, walking the dog, walking dogs, walk my dog, dog training, golden retrievers, corgis
+Cats: kittens, kitties, cat mom, cat dad
+Horses: horseback riding, horse riding, riding horses, ride horses, horseback, equestrian, ~riding, dressage
+Rodeo: barrel racing, bull riding
+Aquariums: fishkeeping, fish tanks, aquascaping
+Reptiles: snakes, lizards, geckos, turtles
+Rabbits: bunnies
+Marine life +seaside: marine biology, sharks, whales
+Animal rescue +volunteering: animal shelter, animal welfare, fostering dogs, fostering cats, fostering animals, animal rights
+Veterinary medicine +medicine: pre vet, veterinary`,
+};
+
+export const travel: Shelf = {
+  trips: `
+Travel +cultures: traveling, travelling, traveler, traveller, ~trips, vacations, vacationing, sightseeing, tourism, wanderlust, new places, visiting places, exploring new places, seeing the world, see the world, new countries, new cities, going abroad, couch surfing
+Road trips +motors: road tripping, van life
+~Exploring +trails: ~explore, ~adventure, adventuring, exploring the city, urban exploring, urbex
+Study abroad +cultures: studying abroad
+Theme parks: amusement parks, roller coasters, disneyland, disney world, universal studios, six flags
+Cruises`,
+  cultures: `
+Languages: learning languages, language learning, foreign languages, linguistics, duolingo, polyglot
+Cultures: world cultures
+Geography +history: ~maps, geoguessr
+~Spanish: learning spanish, speaking spanish
+~French: learning french
+~German: learning german
+~Italian: learning italian
+~Japanese +asian-pop: learning japanese, ~japan, japanese culture
+~Korean +asian-pop: learning korean, ~korea, korean culture
+~Chinese: mandarin, learning chinese
+~Arabic: learning arabic
+~English +books: learning english
+Sign language: asl, american sign language`,
+  motors: `
+Cars: automotive, automobiles, sports cars, car meets, car shows, working on cars, fixing cars, jdm, ~trucks, ~mechanics
+Driving +trips: ~drive, long drives, night drives, driving around
+Motorcycles: motorbikes, motorcycling, riding motorcycles, harleys
+Off-roading +trails: off road, atv, four wheeling, jeeps, mudding, overlanding
+Dirt biking: dirt bikes, motocross
+Go-karting: go karts, karting
+Aviation +engineering: ~flying, planes, airplanes, ~pilot, plane spotting
+Railways: railroads`,
+};
