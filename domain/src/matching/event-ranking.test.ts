@@ -1,0 +1,21 @@
+import { expect, it } from 'vitest';
+import { rankActives } from './event-ranking';
+import { aMember, aPnm } from './testing/people';
+
+it('ranks actives by PNMs matched, then by total score', () => {
+  const pnms = [aPnm('ava', ['Golf']), aPnm('zoe', ['Chess']), aPnm('sam', ['Chess', 'Yoga'])];
+  const members = [
+    aMember('none'),
+    aMember('half', ['Golf', 'Baking']),
+    aMember('whole', ['Golf']),
+    aMember('many', ['Golf', 'Chess', 'Baking', 'Jazz']),
+  ];
+  const ranked = rankActives({ members, pnms });
+  expect(ranked.map(({ member, matched }) => [member.id, matched.length])).toEqual([
+    ['many', 3],
+    ['whole', 1],
+    ['half', 1],
+    ['none', 0],
+  ]);
+  expect(ranked[0]).toMatchObject({ shared: ['Chess', 'Golf'], totalScore: expect.closeTo(0.7) });
+});

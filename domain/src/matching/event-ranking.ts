@@ -1,0 +1,49 @@
+import { compareText } from '../common/lists';
+import type { Member } from '../members/schema';
+import type { Pnm } from '../pnms/schema';
+import { holdersAmong, inPlay, sharedCounts, type People } from './people';
+import { isMatch, jaccard } from './score';
+import { traitsOf } from './traits';
+
+export interface RankedActive {
+  member: Member;
+  /** The PNMs with a score of 0.2 and up. */
+  matched: Pnm[];
+  /** The sum of the member's scores with every PNM there. */
+  totalScore: number;
+  /** The member's interests that PNMs there have too, the most widely held first. */
+  shared: string[];
+}
+
+/** Sums of fractions that are equal can differ in their last digits. */
+const SAME_TOTAL = 1e-9;
+
+function standing(member: Member, pnms: readonly Pnm[]): RankedActive {
+  const mine = traitsOf(member);
+  const matched: Pnm[] = [];
+  let totalScore = 0;
+  for (const [pnm, count] of sharedCounts(member, pnms)) {
+    const theirs = traitsOf(pnm);
+    totalScore += jaccard(count, mine, theirs);
+    if (isMatch(count, mine, theirs)) matched.push(pnm);
+  }
+  const shared = [...mine.interests]
+    .map(([key, name]) => ({ name, holders: holdersAmong(pnms).get(key)?.length ?? 0 }))
+    .filter(({ holders }) => holders > 0)
+    .sort((a, b) => b.holders - a.holders)
+    .map(({ name }) => name);
+  return { member, matched, totalScore, shared };
+}
+
+/** Every member, by how many of the PNMs they match and then by total score. */
+export function rankActives(people: People): RankedActive[] {
+  const { members, pnms } = inPlay(people);
+  return members
+    .map((member) => standing(member, pnms))
+    .sort(
+      (a, b) =>
+        b.matched.length - a.matched.length ||
+        Math.round((b.totalScore - a.totalScore) / SAME_TOTAL) ||
+        compareText(a.member.displayName, b.member.displayName),
+    );
+}
