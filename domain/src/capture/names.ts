@@ -6,7 +6,7 @@ export interface Name {
   lastName: string;
 }
 
-const setOf = (words: string) => new Set(words.split(' '));
+export const setOf = (words: string) => new Set(words.split(' '));
 
 const LOWER_CASE_PARTICLES = setOf(
   'van von der den de del della di da dos das du la las le los ten ter bin bint ibn al el y',
@@ -40,7 +40,7 @@ export const isInitial = (word: string): boolean => /^\p{L}\.?$/u.test(word);
 export const capitalised = (word: string): string =>
   word
     .toLowerCase()
-    .replace(/(?:^|[-.("“]|\b[odl]['’])\p{L}/gu, (start) => start.toUpperCase())
+    .replace(/(?:^|[-.("“]|(?<=\b[odl])['’])\p{L}/gu, (start) => start.toUpperCase())
     .replace(/\bMc(\p{L})/gu, (_, letter: string) => `Mc${letter.toUpperCase()}`);
 
 /** Capitals that someone chose, as in "DeShawn" or "van den Berg", are kept. */

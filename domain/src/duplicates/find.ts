@@ -1,11 +1,14 @@
 import { cluesOf, EXACT_REASONS, type DuplicateReason } from './clues';
 import { keysOf, type Person } from './keys';
 
-export interface Duplicate<Known> {
-  person: Known;
+export interface Likeness {
   /** "same" shares a name, phone, email or PNM number; "maybe" has only a similar name. */
   certainty: 'same' | 'maybe';
   reasons: DuplicateReason[];
+}
+
+export interface Duplicate<Known> extends Likeness {
+  person: Known;
 }
 
 export interface DuplicateIndex<Known> {
@@ -24,8 +27,9 @@ function sharedKeys(a: Person, b: Person): DuplicateReason[] {
   return EXACT_REASONS.filter((key) => ours[key] !== null && ours[key] === theirs[key]);
 }
 
-const weight = ({ certainty, reasons }: Duplicate<unknown>) =>
-  certainty === 'same' ? reasons.length : 0;
+const weight = ({ certainty, reasons }: Likeness) => (certainty === 'same' ? reasons.length : 0);
+
+export const byLikeness = (a: Likeness, b: Likeness): number => weight(b) - weight(a);
 
 export function duplicateIndex<Known extends Person>(
   people: Iterable<Known> = [],
@@ -54,7 +58,7 @@ export function duplicateIndex<Known extends Person>(
         );
       }
     }
-    return [...found.values()].sort((a, b) => weight(b) - weight(a));
+    return [...found.values()].sort(byLikeness);
   }
 
   for (const person of people) add(person);
@@ -83,7 +87,7 @@ const WORDING: Record<DuplicateReason, string> = {
 };
 
 /** Why two profiles look alike, such as "Same name and phone". */
-export function describeLikeness({ certainty, reasons }: Omit<Duplicate<unknown>, 'person'>) {
+export function describeLikeness({ certainty, reasons }: Likeness) {
   const listed = reasons
     .map((reason) => WORDING[reason])
     .join(', ')

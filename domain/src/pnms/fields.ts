@@ -33,7 +33,7 @@ const typedNumber = (message: string, read: (typed: string) => number) =>
   });
 
 const readDecimal = (typed: string) =>
-  /^\d*[.,]?\d*$/.test(typed) ? Number(typed.replace(',', '.')) : NaN;
+  /^\d*(?:[.,]\d*)?$/.test(typed) ? Number(typed.replace(',', '.')) : NaN;
 
 export const gpa = typedNumber(GPA_MESSAGE, readDecimal).pipe(
   z

@@ -1,0 +1,90 @@
+import { describe, expect, it } from 'vitest';
+import { selectByPaste } from './paste';
+import { searchPnms } from './pnms';
+import { searchBy } from './words';
+
+const pnms = [
+  ['zoe', 'Zoë', "O'Dell", { phone: '(202) 555-0143' }],
+  ['avalon', 'Avalon', 'Stoner', { pnmNumber: '1120' }],
+  ['ava', 'Ava', 'Stone', { email: 'ava@example.edu', pnmNumber: '7' }],
+  ['mary', 'Mary Kate', 'Stone', { pnmNumber: '112' }],
+  ['sam1', 'Sam', 'Lee', { pnmNumber: '20', phone: '3035550112' }],
+  ['sam2', 'Sam', 'Lee', { pnmNumber: '21' }],
+  ['berg', 'Anna Grace', 'van den Berg', { pnmNumber: 'A-15' }],
+  ['mike', 'Michael', 'McAllister-Ruiz Jr.', {}],
+].map(([id, firstName, lastName, fields]) => ({ id, firstName, lastName, ...fields }));
+const ids = (people) => people.map(({ id }) => id);
+
+describe('searchPnms', () => {
+  it.each([
+    ['zoe', ['zoe']],
+    ['odell', ['zoe']],
+    ['O’Dell', ['zoe']],
+    ['o dell', ['zoe']],
+    ['dell', ['zoe']],
+    ['stone ava', ['ava', 'avalon']],
+    ['Stone, Ava', ['ava', 'avalon']],
+    ['ava', ['ava', 'avalon']],
+    ['mary kate st', ['mary']],
+    ['marykate', ['mary']],
+    ['vandenberg', ['berg']],
+    ['ruiz', ['mike']],
+    ['mike', ['mike']],
+    ['0143', ['zoe']],
+    ['+1 202 555-01', ['zoe']],
+    ['\u202d(202) 555-0143\u202c', ['zoe']],
+    ['#112', ['mary', 'avalon']],
+    ['112', ['mary', 'sam1', 'avalon']],
+    ['#007', ['ava']],
+    ['a-15', ['berg']],
+    ['sam #21', ['sam2']],
+    ['AVA@ex', ['ava']],
+    ['sam s', []],
+    ['.*', []],
+    ['constructor', []],
+  ])('finds %j', (query, expected) => expect(ids(searchPnms(pnms, query))).toEqual(expected));
+
+  it('lists everyone for a blank query', () => expect(searchPnms(pnms, ' ')).toEqual(pnms));
+});
+
+it('searches anything by the starts of its words', () => {
+  const titles = ['Café night', 'Bid-day brunch', 'Midnight run'];
+  expect(searchBy(titles, 'NIG cafe', String)).toEqual(['Café night']);
+  expect(searchBy(titles, 'day', String)).toEqual(['Bid-day brunch']);
+  expect(searchBy(titles, '', String)).toEqual(titles);
+});
+
+describe('selectByPaste', () => {
+  it.each([
+    ['112, 7; #20', ['mary', 'ava', 'sam1']],
+    ['112 007 20 21', ['mary', 'ava', 'sam1', 'sam2']],
+    ['112\r\n\r\n112\nPNM 7\na-15', ['mary', 'ava', 'berg']],
+    ['zoe odell, Ava Stone', ['zoe', 'ava']],
+    ['Stone, Mary Kate\nStone, Ava', ['mary', 'ava']],
+    ["Stone, Ava; O'Dell, Zoe", ['ava', 'zoe']],
+    ['van den Berg, Anna Grace', ['berg']],
+    ['1. Ava Stone\n- Zoe O’Dell', ['ava', 'zoe']],
+    ['21\tSam\tLee\nSam Lee (#20)', ['sam2', 'sam1']],
+    ['7 Ava Stone, 112 Mary Kate Stone', ['ava', 'mary']],
+    ['Michael McAllister-Ruiz, Jr.', ['mike']],
+    ['AVA@example.edu\n202 555 0143', ['ava', 'zoe']],
+  ])('selects %j', (text, expected) => {
+    const { found, ...rest } = selectByPaste(text, pnms);
+    expect([ids(found), rest]).toEqual([expected, { ambiguous: [], notFound: [] }]);
+  });
+
+  it('asks instead of guessing, and lists what it did not find', () => {
+    const { found, ambiguous, notFound } = selectByPaste(
+      'Sam Lee\nEva Stone\nZoe\n112 Ava Stone\n999\nDoe, Jane',
+      pnms,
+    );
+    expect(found).toEqual([]);
+    expect(ambiguous.map(({ text, candidates }) => [text, ids(candidates)])).toEqual([
+      ['Sam Lee', ['sam1', 'sam2']],
+      ['Eva Stone', ['ava']],
+      ['Zoe', ['zoe']],
+      ['112 Ava Stone', ['mary', 'ava']],
+    ]);
+    expect(notFound).toEqual(['999', 'Doe, Jane']);
+  });
+});
