@@ -45,7 +45,7 @@ export function Chip(props: ChipProps) {
       {endIcon && <Icon name={endIcon} size={14} color="muted" hue={hue} />}
     </View>
   );
-  if (!onPress && !onRemove) return face;
+  if (!onPress && !onRemove) return <View style={styles.still}>{face}</View>;
 
   const isToggle = selected !== undefined && !dropdown && !onRemove;
   return (
@@ -64,6 +64,7 @@ export function Chip(props: ChipProps) {
 
 const useStyles = makeStyles((colors) => ({
   target: { maxWidth: '100%' },
+  still: { maxWidth: '100%', paddingVertical: space.xs },
   grow: { flexGrow: 1 },
   face: {
     minHeight: 36,

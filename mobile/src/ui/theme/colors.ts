@@ -20,6 +20,8 @@ const light = {
   accent: GOLD,
   onAccent: NAVY,
   accentText: '#854D0E',
+  /** The deepest gold that still looks gold, for a star that must reach 3:1. */
+  star: '#B88200',
   /** Icons and links: navy in light, gold in dark. */
   ink: NAVY,
   success: '#166534',
@@ -50,6 +52,7 @@ const dark: Palette = {
   accent: GOLD,
   onAccent: NAVY,
   accentText: '#FACC15',
+  star: GOLD,
   ink: GOLD,
   success: '#4ADE80',
   warning: '#FDBA74',

@@ -18,6 +18,7 @@ export const size = {
 export const typography = {
   display: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
+  subtitle: { fontSize: 19, lineHeight: 24, fontWeight: '700' },
   number: { fontSize: 19, lineHeight: 24, fontWeight: '800', fontVariant: ['tabular-nums'] },
   heading: { fontSize: 17, lineHeight: 22, fontWeight: '800' },
   strong: { fontSize: 15, lineHeight: 20, fontWeight: '700' },

@@ -1,0 +1,57 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { radius, size, themes } from '../theme';
+
+export interface ToastMessage {
+  text: string;
+  isError?: boolean;
+  undo?: () => unknown;
+}
+
+/** Above the tab bar and a page's footer, so that Save is never covered. */
+const BOTTOM_CLEARANCE = 132;
+
+const errorTheme = {
+  colors: {
+    inverseSurface: themes.light.danger,
+    inverseOnSurface: themes.light.onSolid,
+    inversePrimary: themes.light.onSolid,
+  },
+};
+
+export function Toast({
+  text,
+  isError,
+  undo,
+  onDismiss,
+}: ToastMessage & { onDismiss: () => void }) {
+  // iOS has no live regions.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  const label = undo ? 'Undo' : isError && 'OK';
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={styles.layer}>
+        <Snackbar
+          visible
+          role={isError ? 'alert' : 'status'}
+          duration={label ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
+          action={label ? { label, onPress: undo, contentStyle: styles.action } : undefined}
+          onDismiss={onDismiss}
+          theme={isError ? errorTheme : undefined}
+          wrapperStyle={styles.position}
+          style={styles.bar}
+        >
+          {text}
+        </Snackbar>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: 'box-none' },
+  position: { bottom: BOTTOM_CLEARANCE, maxWidth: 480, alignSelf: 'center' },
+  bar: { borderRadius: radius.md },
+  action: { minHeight: size.target },
+});

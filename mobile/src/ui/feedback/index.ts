@@ -1,0 +1,2 @@
+export { useFeedback, type Feedback } from './context';
+export { FeedbackProvider } from './FeedbackProvider';
