@@ -47,23 +47,26 @@ function foldTiers(worths: (Worth | null)[][], reach: number) {
 }
 
 /**
- * Every place earns a reward that shrinks as the member's load grows and outweighs all worth, so
- * the best matching has the most pairs and then the most even loads. munkres returns pairs costed
- * at Infinity, so a forbidden pair earns nothing instead, and is dropped afterwards.
+ * An empty place costs more than any worth, and the more the lighter its load, so the cheapest
+ * matching has the most pairs and then the most even loads. munkres returns pairs costed at
+ * Infinity, so a forbidden pair costs what an empty place does, and is dropped afterwards.
  */
 function fillPlaces(values: Float64Array[], places: Place[], loadUnit: number) {
   const top = places.reduce((most, { load }) => Math.max(most, load), 0) + 1;
-  const costs = values.map((row) => {
-    const cost = new Float64Array(places.length);
-    places.forEach(({ member, load }, column) => {
-      const value = row[member] ?? FORBIDDEN;
-      if (value !== FORBIDDEN) cost[column] = -((top - load) * loadUnit + value);
-    });
-    return cost;
-  });
-  return munkres(costs).flatMap(([pnm, column]) => {
+  const ifEmpty = Float64Array.from(places, ({ load }) => (top - load) * loadUnit);
+  const costs = values.map((row) =>
+    ifEmpty.map((penalty, column) => {
+      const value = row[places[column]?.member ?? -1] ?? FORBIDDEN;
+      return value === FORBIDDEN ? penalty : -value;
+    }),
+  );
+  // Filler rows take the empty places. A square matrix, fillers first, is solved much faster.
+  const fillers = Array.from({ length: places.length - costs.length }, () => ifEmpty);
+  return munkres([...fillers, ...costs]).flatMap(([row, column]) => {
+    const pnm = row - fillers.length;
     const place = places[column];
-    return place && costs[pnm]?.[column] ? [{ pnm, ...place }] : [];
+    const allowed = place && (values[pnm]?.[place.member] ?? FORBIDDEN) !== FORBIDDEN;
+    return allowed ? [{ pnm, ...place }] : [];
   });
 }
 
