@@ -7,18 +7,19 @@ const WORDS = {
   and: 'and n plus also then as_well_as along_with',
   or: 'or nor',
   /** Starts the next item and ends a negation. */
-  but: 'but however though although yet instead especially including such_as mostly mainly',
+  but: 'but however though although yet instead especially including such_as mostly mainly besides',
   /** Rules out what follows. */
   not: `not no never dont doesnt didnt cant cannot wont hate hated hating dislike despise detest
-    except anything_but everything_but other_than rather_than instead_of neither quit avoid
-    gave_up stopped allergic_to sick_of tired_of`,
+    rather_than instead_of neither quit avoid gave_up stopped allergic_to sick_of tired_of`,
+  /** Rules out what follows, unless it follows a negation: "no hobbies other than reading". */
+  except: 'except other_than apart_from aside_from anything_but everything_but',
   /** Rules out what came before. */
   isnt: 'isnt arent aint is_not are_not is_boring are_boring sucks not_so_much not_for_me',
   /** Filler that also ends a negation, as in "I hate running and love hiking". */
   liking: `i im ive id love loved loving luv enjoy enjoyed enjoying adore prefer
     cant_live_without cant_get_enough cant_stop cant_go_without cannot_live_without never_miss
     not_only not_just not_gonna_lie not_to_mention no_matter dont_mind nothing_beats
-    never_get_tired_of never_say_no`,
+    never_get_tired_of never_say_no nothing_except nothing_other_than`,
   /** Starts a remark on the item, which is no part of its name. */
   aside: 'with w/ because cause bc cuz since when whenever while which who that where if so',
   /** Starts a remark too, unless it is inside a name: "letters to strangers". */
@@ -31,30 +32,30 @@ const WORDS = {
     junkie nerd geek buff favorite favourite fave fav really very super pretty quite just too well
     much more most lot alot lots bit little kinda sorta kind sort type always usually often sometimes
     occasionally currently recently lately generally definitely honestly basically literally
-    actually probably maybe absolutely mostly totally regularly casually competitively badly
+    actually probably maybe absolutely totally regularly casually competitively badly
     recreationally professionally daily weekly every everyday again still now ever even only
     play playing played watch watching watched listen listening go going goes went get getting got
     try trying tried spend spending spent take taking attend attending visit visiting follow
-    following practice practicing practising start started starting want wanna used use using keep
+    following practice practicing practising start started starting want wanna used use using keep keeping
     include includes see seeing find finding check checking hang hanging staying hitting hit
     learning_to learn_to learning_how_to learn_how_to learning_about learn_about how what
-    free_time spare_time down_time time leisure pastime fun good great nice cool awesome amazing best
+    free_time spare_time down_time quality_time time leisure pastime fun good great nice cool awesome amazing best
     new different various other others own many several few one two three first second stuff thing
     anything everything something whatever etc ect activity related general weekend out up there
     here as than also guess think say know mean feel make makes helps happy possible able chance
     lol lmao haha hahaha hehe tbh imo ngl btw um umm uh hmm oh ok okay yeah yes yep hi hello hey
     thanks thank please idk dunno n/a na none nothing nope nah nil null tbd tba unknown unsure
     undecided sure idea same blank applicable answer particular ie eg 24/7 myself alone together
-    run_on runs_on running_on run_a running_a run_my running_my run_the running_the i_run_on i_run_a
+    running_on_empty running_on_fumes run_a running_a run_my running_my run_the running_the i_run_on i_run_a
     i_run_my i_run_the i_run_an running_late running_errands run_errands fishing_for_compliments
     work_in_progress state_of_the_art the_art_of`,
   /** Says nothing alone and doesn't change the interest before it, but may be part of a name. */
   generic: `team club class lesson player practice match tournament competition event session
     person guy girl boy kid life world day night morning evening year week month hour
     summer winter spring fall season college high_school university campus varsity jv captain
-    student freshman sophomore junior senior major minor group project skill scene industry
-    collection content culture genre online home local live pickup pick_up casual competitive
-    recreational amateur professional pro indoor outdoor long short old making work working job
+    student freshman sophomore junior senior minor group project skill scene industry
+    collection content genre online home local live pickup pick_up casual competitive
+    recreational amateur professional pro indoor outdoor long short old making work working
     roommate boyfriend girlfriend partner mom dad parent brother sister`,
 };
 

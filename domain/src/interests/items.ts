@@ -13,7 +13,7 @@ export function wantedItems(phrases: readonly Phrase[]): Phrase[][] {
   let named = false;
 
   for (const phrase of phrases) {
-    const { part } = phrase;
+    const part: Phrase['part'] = phrase.part === 'except' ? (negated ? 'but' : 'not') : phrase.part;
     if (part === 'not' || part === 'isnt') {
       if (part === 'not') items.push(item);
       item = [];

@@ -1,5 +1,13 @@
-import type { Category } from './catalogue/categories';
-import { isActivity, isCertain, isContent, isInterest, isUnknown, type Phrase } from './phrases';
+import { CATEGORIES, type Category } from './catalogue/categories';
+import {
+  isActivity,
+  isCertain,
+  isContent,
+  isInterest,
+  isUnknown,
+  isVerb,
+  type Phrase,
+} from './phrases';
 
 /** A known interest's name, or the phrases that make up an unknown one. */
 export type Meaning = string | Phrase[];
@@ -11,11 +19,18 @@ const ROUNDS_OFF = new Map<string, readonly Category[]>([
   ['band', ['Music']],
   ['game', ['Sports', 'Games']],
   ['show', ['Movies and TV', 'Music', 'Arts']],
+  ['culture', CATEGORIES],
   ['sery', ['Movies and TV', 'Books and ideas']],
 ]);
 
-/** In "hiking with friends" the interest is the hiking. */
-const COMPANY = new Set(['Time with friends', 'Family', 'Meeting people']);
+/** Verbs that are an interest alone, but not in "drinking tea" or "learning about history". */
+const LEADS_IN = new Set(
+  `learn learning study studying explore exploring drinking riding shooting talking collecting
+  designing editing training racing flying hangingout hangout chilling`.split(/\s+/),
+);
+
+/** In "hiking with friends" the interest is the hiking; in "chilling with friends" it is both. */
+const COMPANY = new Set(['Time with friends', 'Family', 'Time with a partner', 'Meeting people']);
 
 const LONGEST_COMPOUND = 3;
 
@@ -42,6 +57,8 @@ function unknownIn(phrases: Phrase[]): Meaning[] {
   // A name starts with the words next to its first content, not at "in high school I did ...".
   const start = isNamed.lastIndexOf(false, phrases.findIndex(isContent)) + 1;
   const end = isNamed.indexOf(false, phrases.map(isContent).lastIndexOf(true));
+  // "A sophomore from Ohio" says where someone is from, not what they like.
+  if (phrases[start - 1]?.key === 'from') return [];
   return [phrases.slice(start, end < 0 ? undefined : end)];
 }
 
@@ -54,23 +71,28 @@ function knownIn(phrases: readonly Phrase[]): string[] {
   });
 }
 
+/** A list without commas, as "hiking zorbing" is and "cooking spicy pasta" is not. */
+function isBareList(content: Phrase[]): boolean {
+  const sideBySide = runsOf(content, isInterest).some((known) => known.length > 1);
+  const activities = content.some((phrase) => isCertain(phrase) && isActivity(phrase));
+  return (
+    (sideBySide && content.some(isCertain)) ||
+    (activities && content.filter(isUnknown).every(isActivity))
+  );
+}
+
 /** Reads words that follow each other with no filler between them. */
 function readRun(run: Phrase[]): Meaning[] {
   const content = run.filter(isContent);
-  const certain = content.filter(isCertain);
-  const last = content[content.length - 1];
-  if (certain.length > 1) {
-    // A list without commas: "hiking zorbing yoga".
-    const unknown = runsOf(run, isUnknown).filter((words) => words.length === 1);
-    return [...knownIn(content.filter(isInterest)), ...unknown];
+  const known = content.filter(isInterest);
+  if (isBareList(content)) {
+    return [...knownIn(known), ...runsOf(run, isUnknown).filter((words) => words.length === 1)];
   }
-  const [known] = certain;
-  if (!known || !last || !isUnknown(last)) return knownIn(run);
+  const [first, second] = content.filter(isCertain);
+  const endsUnknown = content[content.length - 1]?.part === 'unknown';
   // "Painting landscapes" is Painting, but "dog grooming" and "tennis elbow" are other things.
-  if (isActivity(known) || known.tokens[0]?.key === 'i' || known.tokens[0]?.key === 'to') {
-    return isActivity(last) ? [...knownIn(run), [last]] : knownIn(run);
-  }
-  return content.length <= LONGEST_COMPOUND ? [run] : knownIn(run);
+  const compound = first && !second && !isVerb(first) && endsUnknown;
+  return compound && content.length <= LONGEST_COMPOUND ? [run] : knownIn(run);
 }
 
 function readSubject(subject: Phrase[]): Meaning[] {
@@ -78,12 +100,20 @@ function readSubject(subject: Phrase[]): Meaning[] {
   return subject.some(isCertain) ? runsOf(subject, isWord).flatMap(readRun) : unknownIn(subject);
 }
 
+function withoutLeadIn(item: Phrase[]): Phrase[] {
+  const [verb, object] = item.filter(isContent);
+  if (!verb || !object?.name || COMPANY.has(object.name)) return item;
+  const leadsIn = LEADS_IN.has(verb.key) && !isActivity(object);
+  return leadsIn ? item.slice(item.indexOf(verb) + 1) : item;
+}
+
 /** What one item of a list names: its subject, and any known interests in the remarks after it. */
-export function meaningsOf(item: Phrase[]): Meaning[] {
+export function meaningsOf(typed: Phrase[]): Meaning[] {
+  const item = withoutLeadIn(typed);
   const [main] = splitAt(item, 'aside');
-  const [subject, remarks] = main.some(isCertain)
-    ? splitAt(item, 'aside', 'place')
-    : splitAt(item, 'aside', ...(main.find(isContent)?.name ? (['place'] as const) : []));
-  const mentioned = knownIn(remarks.filter((phrase) => !phrase.wording?.ambiguous));
-  return [...readSubject(subject), ...mentioned.filter((name) => !COMPANY.has(name))];
+  const namesKnown = main.some(isCertain) || main.find(isContent)?.part === 'interest';
+  const [subject, remarks] = namesKnown ? splitAt(item, 'aside', 'place') : splitAt(item, 'aside');
+  const mentioned = knownIn(remarks.filter(isCertain));
+  const social = subject.some(({ wording }) => wording?.entry.category === 'Friends and home');
+  return [...readSubject(subject), ...mentioned.filter((name) => social || !COMPANY.has(name))];
 }

@@ -13,10 +13,13 @@ export interface Phrase {
 }
 
 const LONGEST_PHRASE = 6;
+// Narrower than -ly, which would take Italy and butterfly too.
+const ADVERB = /..(?:al|ous|te|ve|nt|ful|ed|ing|ar)ly$/;
 
 function plainPart(key: string): Phrase['part'] {
   if (key === ',') return 'comma';
   if (key === '.') return 'stop';
+  if (ADVERB.test(key)) return 'filler';
   return /^[\d.]+$/.test(key) ? 'generic' : 'unknown';
 }
 
@@ -63,3 +66,12 @@ export const isCertain = ({ wording }: Phrase): boolean => wording?.ambiguous ==
 
 export const isActivity = ({ tokens }: Phrase): boolean =>
   tokens.some(({ key }) => key.length > 5 && key.endsWith('ing'));
+
+/** An activity in any form that can take an object: drawing, draw, "I run". */
+export const isVerb = (phrase: Phrase): boolean =>
+  isActivity(phrase) ||
+  phrase.tokens.some(({ key }) =>
+    [key, key.slice(0, -1), key + key.slice(-1)].some(
+      (stem) => `${stem}ing` === phrase.name?.toLowerCase(),
+    ),
+  );

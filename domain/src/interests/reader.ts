@@ -3,7 +3,7 @@ import { wordingsByKey } from './catalogue';
 import { wantedItems } from './items';
 import { meaningsOf } from './meaning';
 import { findPhrases } from './phrases';
-import { renamesOf } from './renames';
+import { renamed, renamesOf } from './renames';
 import type { InterestMerge } from './schema';
 import { tidySpelling } from './spelling';
 import { phraseKey, tokenize } from './tokens';
@@ -15,7 +15,9 @@ export const interestKey = phraseKey;
 export const knownInterest = (phrase: string): string | null =>
   wordingsByKey().get(phraseKey(phrase))?.entry.name ?? null;
 
+// A name settles in one or two readings; the limit only guarantees an end.
 const MAX_REREADS = 4;
+// One letter, one letter repeated, or a bare number.
 const SAYS_NOTHING = /^(?:[a-z]|[\d.]*|([a-z])\1+)$/;
 
 function readEntry(text: string, renames: ReadonlyMap<string, string>, rereads = 0): string[] {
@@ -40,8 +42,19 @@ export function readInterests(
   merges: readonly InterestMerge[] = [],
 ): string[] {
   const renames = renamesOf(merges);
-  const names = typed
-    .flatMap((entry) => readEntry(entry, renames))
-    .map((name) => renames.get(phraseKey(name)) ?? name);
-  return uniqueBy(names, interestKey);
+  return applyMerges(
+    typed.flatMap((entry) => readEntry(entry, renames)),
+    merges,
+  );
+}
+
+/** Brings a list that was read earlier into line with the chapter's merges. */
+export function applyMerges(
+  interests: readonly string[],
+  merges: readonly InterestMerge[],
+): string[] {
+  return uniqueBy(
+    interests.map((interest) => renamed(interest, merges)),
+    interestKey,
+  );
 }

@@ -9,7 +9,6 @@ function build(merges: readonly InterestMerge[]): Renames {
   const renames = new Map(merges.map(({ from, to }) => [phraseKey(from), to]));
   // A target reads as itself, even where the reader would otherwise split it.
   for (const { to } of merges) renames.set(phraseKey(to), to);
-  for (const [key, to] of renames) renames.set(key, renames.get(phraseKey(to)) ?? to);
   return renames;
 }
 
@@ -19,3 +18,7 @@ export function renamesOf(merges: readonly InterestMerge[]): Renames {
   built.set(merges, renames);
   return renames;
 }
+
+/** The name that this chapter uses for an interest. */
+export const renamed = (interest: string, merges: readonly InterestMerge[]): string =>
+  renamesOf(merges).get(phraseKey(interest)) ?? interest;

@@ -1,8 +1,9 @@
 import * as z from 'zod';
-import { text } from '../common/fields';
+import { requiredLine, text } from '../common/fields';
 
 export const MAX_INTERESTS = 50;
 export const MAX_INTEREST_LENGTH = 40;
+export const MAX_MERGES = 500;
 
 /** Interests as typed. Each entry may be a list or a sentence; the reader makes them canonical. */
 export const typedInterests = z
@@ -19,3 +20,9 @@ export const interestEdits = {
 /** An exec's ruling that one interest is read as another in this chapter. */
 export const interestMerge = z.object({ from: z.string(), to: z.string() });
 export type InterestMerge = z.infer<typeof interestMerge>;
+
+/** A merge or a rename as an exec types it. */
+export const typedMerge = z.object({
+  from: requiredLine('The interest', MAX_INTEREST_LENGTH),
+  to: requiredLine('The new name', MAX_INTEREST_LENGTH),
+});

@@ -28,14 +28,16 @@ const NUMBERED = /^\(?(?:1[.)]|a\))(?!\d)/i;
 const NUMBERING = /(?:^|\s)\(?(?:\d{1,2}[.)]|[a-z]\))(?!\d)/gi;
 const EMOJI_MARKS = /[0-9#*]?\ufe0f?\u20e3|\ufe0f|[™ℹ]/g;
 const NOT_PLURAL = new Set(
-  'news blues mets chiefs braves sales classics outdoors kids cultures'.split(' '),
+  'news blues dramas mls watches mets chiefs braves sales classics outdoors kids cultures'.split(
+    ' ',
+  ),
 );
 
 /** Gives singular and plural one form, which needn't be a word: movie and movies become "movy". */
 function singular(word: string): string {
-  if (word.length < 4 || NOT_PLURAL.has(word)) return word;
+  if (word.length < 3 || NOT_PLURAL.has(word)) return word;
   const stem = word.endsWith('s') && !word.endsWith('ss') ? word.slice(0, -1) : word;
-  if (!stem.endsWith('e')) return stem;
+  if (stem.length < 4 || !stem.endsWith('e')) return stem;
   return stem.replace(/ie$/, 'y').replace(/(ch|sh|ss|x|o)e$/, '$1');
 }
 

@@ -2,7 +2,7 @@ import type { Shelf } from './shelf';
 
 export const sport: Shelf = {
   'team-sports': `
-Sports +watching-sports +racket-sports +precision-sports +training +running +water-sports +combat-sports: athletics, athlete, team sports, ball sports, ~ball games, sporty, sporting
+Sports +watching-sports +racket-sports +precision-sports +training +running +water-sports +combat-sports: athletics, athlete, team sports, ball sports, outdoor games, ~ball games, sporty, sporting
 Basketball +watching-sports: hoops, bball, hooping, hooper, shooting hoops, ~ball is life, nba, wnba, march madness, lakers, celtics, knicks, sixers, 76ers, golden state warriors, chicago bulls, miami heat, lebron, steph curry, caitlin clark
 Football +watching-sports: american football, nfl, cfb, super bowl, ~chiefs, dallas cowboys, ~cowboys, philadelphia eagles, packers, steelers, 49ers, niners, ~patriots, buffalo bills, chicago bears, detroit lions, seahawks, broncos, bengals, quarterback
 Soccer +watching-sports: futbol, futsal, footy, premier league, epl, la liga, champions league, mls, world cup, messi, ronaldo, arsenal, real madrid, barca, fc barcelona, man united, manchester united, man city, liverpool fc, chelsea fc, european football
@@ -17,6 +17,9 @@ Rugby
 Ultimate frisbee +yard-games: ~ultimate, frisbee
 Flag football: touch football, powderpuff
 Intramurals: intramural sports, im sports, rec sports, rec league
+Gaelic football
+Australian football: afl, aussie rules
+Kabaddi
 Handball
 Netball
 Dodgeball
@@ -30,6 +33,7 @@ Sports betting: parlays
 Tailgating +going-out: tailgate
 Formula 1 +motors: f1, formula one
 Motorsports +motors: nascar, indycar, car racing, auto racing, drag racing, motogp, ~racing, ~drifting
+Horse racing +animals: kentucky derby
 Pro wrestling: wwe, aew, professional wrestling`,
   'racket-sports': `
 Tennis: wimbledon
@@ -45,7 +49,7 @@ Mini golf: putt putt, miniature golf
 Disc golf +yard-games: frisbee golf, frolf, disk golf
 Bowling: ~bowl
 Billiards: ~pool, shooting pool, shoot pool, playing pool, play pool, snooker, 8 ball
-Darts
+Darts: dartboard
 Archery +field-sports
 Curling +winter-sports`,
   'combat-sports': `
@@ -63,7 +67,7 @@ Fencing`,
 Swimming +training: swim, swimmer
 ~Diving: springboard diving
 Rowing +paddling: ~crew, rower
-Surfing +board-sports +seaside: surf, surfer, bodyboarding, boogie boarding
+~Surfing +board-sports +seaside: ~surf, go surfing, going surfing, surfer, bodyboarding, boogie boarding
 Wakeboarding +boats +board-sports: wakeboard, wakesurfing
 Water skiing +boats: water ski
 Water sports +boats
@@ -93,15 +97,15 @@ Yard games: lawn games, bocce, croquet`,
 
 export const fitness: Shelf = {
   training: `
-Gym: lifting, ~lift, lift weights, lifting weights, ~weights, weightlifting, weight training, strength training, working out, workout, exercise, exercising, excercise, excercising, fitness, gym rat, gymming, keeping fit, keep fit, staying fit, getting fit, staying in shape, staying active, being active, physical activity, ~training
+Gym: lifting, ~lift, lift weights, lifting weights, ~weights, weightlifting, weight training, strength training, working out, workout, exercise, exercising, excercise, excercising, fitness, gym rat, gymming, keeping fit, keep fit, staying fit, getting fit, staying in shape, staying active, stay active, stay fit, keeping active, being active, physical activity, ~training
 Powerlifting: deadlifting, olympic lifting
 Bodybuilding: bodybuilder
 CrossFit
-Calisthenics
+Calisthenics: pushups, pullups
 Fitness classes +studio: hiit, orangetheory, workout classes, group fitness, aerobics, f45
 Cardio +running: jump rope, stairmaster`,
   running: `
-Running +training: ~run, runner, jogging, jog, i run, to run, for a run, on runs, for runs, run a lot, run club, 5k, 10k, trail running, distance running
+Running +training: ~run, runner, jogging, jog, i run, to run, for a run, on runs, for runs, run a lot, i run a lot, running a lot, run club, 5k, 10k, trail running, distance running
 Marathons: half marathon, ultramarathon, marathon running, running marathons
 Track and field: ~track, track n field, run track, ran track, running track, sprinting, pole vault, hurdles
 Cross country: xc, cross country running, run cross country
@@ -163,7 +167,7 @@ Sunbathing +resting: tanning, pool days, laying out`,
   'field-sports': `
 Fishing +boats: ~fish, to fish, angling, bass fishing, ice fishing
 Fly fishing
-Hunting: ~hunt, to hunt, bowhunting, deer hunting, duck hunting
+~Hunting: go hunting, going hunting, turkey hunting, elk hunting, ~hunt, to hunt, bowhunting, deer hunting, duck hunting
 Target shooting: ~shooting, skeet, skeet shooting, trap shooting, clay shooting, shooting range, ~guns, firearms
 Paintball: paintballing
 Airsoft: laser tag`,
@@ -175,7 +179,7 @@ Sunsets +seaside: sunrises
 Picnics +friends
 Hammocking +resting: hammock
 Foraging: mushroom hunting, mushroom picking, mycology
-Rockhounding: collecting rocks, rock collecting, fossils, fossil hunting, ~minerals`,
+Rockhounding: collecting rocks, rock collecting, rock tumbling, fossils, fossil hunting, ~minerals`,
   plants: `
 Gardening +nature: garden, gardener, growing vegetables, growing plants, planting, horticulture, yard work, landscaping
 Houseplants: plants, plant mom, plant dad, succulents, bonsai, indoor plants

@@ -17,7 +17,7 @@ Country music: ~country, morgan wallen, zach bryan, luke combs, dolly parton, ch
 Jazz
 ~Blues: blues music
 Classical music +ensembles: ~classical, mozart, beethoven, chopin
-EDM: electronic music, house music, ~house, techno, dubstep, rave, raving, dance music, drum and bass
+EDM: electronic music, house music, ~house, techno, dubstep, rave, raving, dance music, dnb
 ~Metal: heavy metal, metal music, death metal, metalcore, metallica
 Punk: punk rock, pop punk, emo
 K-pop +asian-pop: bts, blackpink, stray kids, korean music
@@ -41,7 +41,7 @@ Banjo: mandolin
 Harmonica
 Songwriting +writing: writing songs, write songs, writing music, write music, composing, composing music, music composition, songwriter
 Music production +listening: producing music, produce music, making music, make music, making beats, beatmaking, ableton, fl studio, ~producing, audio engineering, synthesizers
-DJing +listening: dj, djs, deejay
+DJing +listening: dj, deejay
 Music theory`,
   ensembles: `
 Violin +playing-music: violinist, fiddle
@@ -67,12 +67,13 @@ Rapping: freestyling, beatboxing`,
 
 export const arts: Shelf = {
   'visual-art': `
-Art +crafts +design: artist, artwork, fine art, visual art, making art, artsy, being creative, ~creativity
+Art +crafts +design: artist, artwork, fine art, visual art, making art, artsy, being creative, ~creativity, ~creative
 Drawing: draw, sketching, sketch, doodling, doodle, illustration, illustrating
-Painting: paint, painter, watercolor, watercolour, acrylics, oil painting
-Digital art +design: digital drawing, digital painting, procreate, pixel art
+Painting: paint, painter, watercolor, watercolour, watercoloring, acrylics, oil painting
+Digital art +design: computer graphics, digital drawing, digital painting, procreate, pixel art
 Coloring: colouring, coloring books, colouring books
 Calligraphy: hand lettering, lettering
+Henna +beauty: mehndi
 Sculpture +crafts: sculpting
 Street art: graffiti, murals
 Printmaking: screen printing, linocut
@@ -82,7 +83,7 @@ Animation +filmmaking: animating`,
   design: `
 ~Design: designing
 Graphic design +visual-art: photoshop, typography, canva
-Interior design +home: decorating, home decor, ~decor, interior decorating
+Interior design +home: decorating, home decor, ~decor, interior decorating, interior decoration
 Architecture
 UX design +software: ux, ui, ui design, user experience, product design, figma
 3D modeling +making: 3d modelling, blender, cad, 3d art, 3d design`,
@@ -90,7 +91,7 @@ UX design +software: ux, ui, ui design, user experience, product design, figma
 Photography +visual-art: photographer, photos, taking photos, taking pictures, take pictures, taking pics, ~pictures, ~cameras, photographing, photographs, film photography, photo editing
 Filmmaking +movies: making films, making movies, videography, cinematography, short films, film production, ~filming, ~directing
 Video editing: editing videos, ~editing
-Content creation +online: making videos, vlogging, content creator, creating content, making tiktoks, making youtube videos, youtuber, influencing`,
+Content creation +online: making videos, video making, vlogging, content creator, creating content, making tiktoks, making youtube videos, youtuber, influencing`,
   crafts: `
 Crafts +needlecraft: crafting, arts and crafts, arts n crafts, crafty, handicrafts, cricut, making things, making stuff
 Pottery +visual-art: ceramics, ~clay
@@ -99,7 +100,7 @@ Scrapbooking: scrapbook, collage, collaging, card making
 Origami: papercraft
 Candle making: making candles
 Soap making: making soap
-Miniatures +tabletop: miniature painting, painting miniatures, model building, model kits, scale models, gunpla, model trains
+Miniatures +tabletop: miniature painting, painting miniatures, model building, model making, model kits, scale models, gunpla, model trains
 Diamond painting: diamond art
 Glassblowing: stained glass
 Leatherwork: leatherworking
@@ -133,7 +134,7 @@ Indian dance: bhangra, bollywood dance, bharatanatyam, garba, kathak
 Step team: ~stepping
 Irish dance: irish dancing`,
   writing: `
-Writing +books: write, writer, creative writing, writing stories, write stories, story writing, writing fiction, writing novels, writing books, short stories, storytelling, worldbuilding
+Writing +books: write, writer, creative writing, writing stories, write stories, story writing, writing fiction, writing novels, writing a novel, writing a book, writing books, short stories, storytelling, worldbuilding
 Poetry +books: poems, poet, spoken word, writing poetry, writing poems, write poetry
 Journaling +wellbeing: journal, journalling, bullet journaling, diary
 Blogging +online: blog, blogger, writing blogs, substack
@@ -154,7 +155,7 @@ Disney +animated: disney movies
 Bollywood: hindi movies
 Classic movies: old movies, classic films`,
   television: `
-TV +movies: television, tv shows, ~shows, ~series, tv series, web series, watching shows, watch shows, watching series, netflix, hulu, hbo, disney plus, binge watching, binging, bingeing, tv dramas, telly, breaking bad, stranger things, greys anatomy, gilmore girls, gossip girl, outer banks, bridgerton, squid game, ~succession
+TV +movies: television, tv shows, ~shows, ~series, tv series, web series, watching shows, watch shows, watching series, netflix, hulu, hbo, disney plus, binge watching, binging, channel surfing, bingeing, tv dramas, ~dramas, ~entertainment, telly, breaking bad, stranger things, greys anatomy, gilmore girls, gossip girl, outer banks, bridgerton, squid game, ~succession
 Reality TV: reality shows, reality television, the bachelor, the bachelorette, love island, ~survivor, real housewives, kardashians, love is blind, dancing with the stars, drag race, trash tv
 Sitcoms +comedy: the office, parks and rec, new girl, seinfeld, modern family, brooklyn 99, how i met your mother, watching friends
 K-dramas +asian-pop: korean dramas, asian dramas, cdramas, chinese dramas
@@ -175,7 +176,7 @@ Star Trek +television: trekkie
 Harry Potter +books: hogwarts, potterhead
 The Lord of the Rings +books: lord of the rings, lotr, tolkien, hobbit
 Game of Thrones +television: house of the dragon
-Sci-fi +books +movies: science fiction, ~dune, doctor who, dr who`,
+Sci-fi +books +movies: science fiction, time travel, ~dune, doctor who, dr who`,
   online: `
 YouTube +television: watching videos, watch videos, ~videos, youtube videos, vlogs, video essays
 Social media: instagram, insta, snapchat, twitter, facebook, pinterest, tumblr, scrolling, doomscrolling, social networking, ~reels, on my phone
@@ -191,7 +192,7 @@ Podcasts +listening: podcasting
 
 export const games: Shelf = {
   'video-games': `
-Gaming +tabletop: video games, video gaming, gamer, ~games, playing games, play games, computer games, pc games, online games, mobile games, console games, indie games, xbox, playstation, ps4, ps5, ~steam, gta, grand theft auto, red dead, roblox, genshin, genshin impact, among us, clash royale, clash of clans
+Gaming +tabletop: video games, video gaming, gamer, ~games, playing games, play games, computer games, multiplayer games, racing games, car racing games, pc games, online games, mobile games, console games, indie games, xbox, playstation, ps4, ps5, ~steam, gta, grand theft auto, red dead, roblox, genshin, genshin impact, among us, clash royale, clash of clans
 Esports: competitive gaming
 Minecraft: terraria
 Fortnite
@@ -212,14 +213,15 @@ Fighting games: street fighter, tekken, mortal kombat
 Retro games: retro gaming, arcade, arcade games, pinball
 Virtual reality +gadgets: vr`,
   tabletop: `
-Board games +cards: board gaming, ~board, tabletop games, tabletop gaming, ~tabletop, game nights, catan, settlers of catan, monopoly, party games
+Board games +cards: board gaming, ~board, tabletop games, tabletop gaming, ~tabletop, game nights, indoor games, carrom, catan, settlers of catan, monopoly, party games
 Dungeons & Dragons +fandoms: d&d, dnd, dungeons n dragons, ttrpg, tabletop rpg, pathfinder, dungeon master
 Warhammer: warhammer 40k, wargaming
 Chess +puzzles
 Checkers: backgammon
 Mahjong
 Dominoes
-Foosball +precision-sports: air hockey
+Foosball +precision-sports: table football, table soccer
+Air hockey +precision-sports
 LARP: larping, renaissance fairs, ren faire`,
   cards: `
 Card games +tabletop: ~cards, playing cards, play cards, uno, euchre, ~spades, rummy, solitaire, cribbage, ~bridge

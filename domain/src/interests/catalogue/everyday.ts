@@ -6,12 +6,13 @@ Cooking +eating: cook, chef, culinary, culinary arts, cookery, recipes, making f
 Baking +sweets: bake, baking cookies, baking cakes, bake cookies, making desserts, making cookies
 Bread making: sourdough, baking bread, making bread, bread baking, ~bread
 Cake decorating +sweets: decorating cakes, cookie decorating
+Preserving: canning, pickling, fermenting
 Barbecue +eating: bbq, barbeque, grilling, grill, smoking meat, cookouts
 Hosting +friends: dinner parties, charcuterie, ~entertaining
 Vegetarian food +eating: vegetarian, vegan, vegan food, veganism, plant based`,
   eating: `
 Food +cooking +sweets: eating, eat, foodie, snacks, snacking, trying new foods, cuisine, street food
-Restaurants: eating out, eat out, dining out, ~dining, out to eat, out to dinner, out for dinner, food trucks, food spots, places to eat
+Restaurants: eating out, eat out, dining out, ~dining, out to eat, going out to eat, go out to eat, out to dinner, out for dinner, food trucks, food spots, places to eat
 Brunch: breakfast
 Pizza
 Sushi
@@ -31,7 +32,7 @@ Desserts +eating: sweets, sweet treats, ~cookies, ~cake, cupcakes, pastries, don
 Ice cream +eating: gelato, froyo
 Chocolate +eating`,
   drinks: `
-Coffee: espresso, lattes, cold brew, starbucks, dunkin, caffeine, barista
+Coffee: espresso, lattes, cold brew, starbucks, dunkin, caffeine, barista, run on coffee, running on coffee, run on caffeine, running on caffeine
 Coffee shops +eating: cafes, cafe hopping
 Tea: chai
 Matcha
@@ -44,13 +45,14 @@ Cocktails: mixology, bartending, mocktails, whiskey`,
 
 export const social: Shelf = {
   friends: `
-Time with friends +going-out +family: friends, hanging out, hang out, hanging with friends, socializing, socialising, socialize, socialise, being social, friendship, besties, buddies
-Meeting people +going-out: meet people, meeting new people, meet new people, making friends, make friends, making new friends, make new friends, ~people
+Time with friends +going-out +family: friends, hanging out, hang out, hanging with friends, socializing, socialising, socialize, socialise, being social, social activities, social life, friendship, besties, buddies
+Meeting people +going-out: meet people, meetups, meeting new people, meet new people, making friends, make friends, making new friends, make new friends, ~people
 Conversation: ~talking, chatting, yapping, talking to people, deep talks, texting
 People watching: watching people
 Greek life +campus: sisterhood, brotherhood`,
   family: `
 Family: family time, ~kids, my kids, my children, ~children, grandkids, grandchildren, siblings, parenting, my wife, my husband, my son, my daughter, nieces, nephews, loved ones
+Time with a partner +friends: my girlfriend, my boyfriend, my partner, my fiance, my fiancee, date nights, ~dating
 Genealogy +history: family history, ancestry`,
   'going-out': `
 Going out +friends: go out, nightlife, nights out, clubbing, ~bars, bar hopping, ~pubs, ~drinking
@@ -58,7 +60,7 @@ Parties +friends: partying
 Event planning +campus: party planning, planning events, planning parties, organizing events`,
   resting: `
 Sleeping: sleep, naps, napping, sleeping in
-Relaxing: relax, relaxation, chilling, ~chill, ~resting, lounging, bed rotting, alone time, staying home, homebody, daydreaming`,
+Relaxing: relax, relaxation, chilling, ~chill, ~resting, lounging, bed rotting, alone time, time alone, me time, staying home, homebody, daydreaming`,
   home: `
 Organizing: organising, ~organization, cleaning, tidying, decluttering
 DIY +making +crafts: do it yourself, home improvement, home renovation, renovating, fixing things, upcycling, flipping furniture, furniture restoration`,
@@ -72,11 +74,12 @@ Antiques +shopping: antiquing, estate sales`,
 export const style: Shelf = {
   shopping: `
 Shopping +fashion: ~shop, to shop, ~mall, retail therapy, target runs
-Thrifting +fashion: thrift, thrift stores, thrift shopping, thrift shops, vintage clothes, vintage clothing, vintage shopping, flea markets, depop, garage sales`,
+Thrifting +fashion: thrift, thrift stores, thrift shopping, thrift shops, vintage clothes, vintage clothing, vintage shopping, flea markets, depop, garage sales, yard sales`,
   fashion: `
 Fashion +beauty: clothes, clothing, outfits, ~style, ~styling, dressing up, streetwear
 Fashion design +design +needlecraft: designing clothes, fashion designing
 Sneakers +collecting: sneakerhead, ~shoes, jordans, tennis shoes, basketball shoes, running shoes
+Watches +collecting: horology
 Jewelry: jewellery
 ~Modeling: ~modelling
 Pageants +beauty
@@ -85,14 +88,14 @@ Tattoos +visual-art: piercings`,
 Makeup +fashion: cosmetics, ~beauty, sephora
 Skincare
 Nail art: ~nails, doing nails, manicures, painting nails, painting my nails
-Hair styling: ~hair, doing hair, braiding, barbering, cutting hair
+Hair styling: ~hair, doing hair, hair care, braiding, barbering, cutting hair
 Fragrance: perfume, cologne`,
 };
 
 export const animals: Shelf = {
   animals: `
 Animals +nature: wildlife, zoos, zoology
-Pets
+Pets: pet care
 Dogs: puppies, doggos, pups, dog mom, dog dad, dog walking, walking my dog, walking the dog, walking dogs, walk my dog, dog training, golden retrievers, corgis
 Cats: kittens, kitties, cat mom, cat dad
 Horses: horseback riding, horse riding, riding horses, ride horses, horseback, equestrian, ~riding, dressage
@@ -115,7 +118,7 @@ Theme parks: amusement parks, roller coasters, disneyland, disney world, univers
 Cruises`,
   cultures: `
 Languages: learning languages, language learning, foreign languages, linguistics, duolingo, polyglot
-Cultures: world cultures
+Cultures: ~culture, world cultures
 Geography +history: ~maps, geoguessr
 ~Spanish: learning spanish, speaking spanish
 ~French: learning french
@@ -130,10 +133,10 @@ Sign language: asl, american sign language`,
   motors: `
 Cars: automotive, automobiles, sports cars, car meets, car shows, working on cars, fixing cars, jdm, ~trucks, ~mechanics
 Driving +trips: ~drive, long drives, night drives, driving around
-Motorcycles: motorbikes, motorcycling, riding motorcycles, harleys
+Motorcycles: motorbikes, motorcycling, riding motorcycles, motorcycle riding, harleys
 Off-roading +trails: off road, atv, four wheeling, jeeps, mudding, overlanding
 Dirt biking: dirt bikes, motocross
 Go-karting: go karts, karting
 Aviation +engineering: ~flying, planes, airplanes, ~pilot, plane spotting
-Railways: railroads`,
+Railways: railroads, ~trains`,
 };

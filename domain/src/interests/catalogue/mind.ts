@@ -15,6 +15,7 @@ Historical fiction +history`,
 ~Learning: ~learn, learning new things, learn new things, learning new skills, learning something new, ~knowledge
 Studying: ~study, academics, ~school
 Research +science: researching
+Problem solving +puzzles +software: solving problems, solve problems
 Trying new things +trips: try new things, new experiences`,
   science: `
 Science +studying: ~stem
@@ -60,13 +61,14 @@ App development: app dev, building apps, making apps, mobile development, androi
 Game development +video-games: game dev, game design, making games, making video games, developing games, modding
 Cybersecurity: ~hacking, ethical hacking, infosec, ctf, ~security, cryptography
 Hackathons
+Side projects +making: personal projects
 Open source: linux, github`,
   data: `
 AI +software: artificial intelligence, machine learning, ml, deep learning, chatgpt, llm, nlp, computer vision
-Data science +software: ~data, data analysis, data analytics, ~analytics, statistics, ~stats, data visualization`,
+Data science +software: ~data, data analysis, data analytics, ~analytics, statistics, ~stats, data visualization, data visualisation`,
   gadgets: `
-Technology +software +engineering: tech, gadgets, information technology
-Computers +software: ~pc, ~pcs
+Technology +software +engineering: tech, gadgets, ~innovation, information technology
+Computers +software: ~pc
 PC building +video-games: building pcs, building computers, build computers, build pcs, computer building, computer hardware, ~hardware, homelab
 Mechanical keyboards
 Drones +filmmaking: flying drones, rc cars, rc planes`,
@@ -123,6 +125,7 @@ Theology +mind`,
 Spirituality +faith +wellbeing: manifesting
 Astrology: zodiac, horoscopes, zodiac signs
 Tarot: tarot cards, tarot reading, reading tarot
+Palm reading: palmistry
 Crystals
 The paranormal: paranormal, ghost hunting, ~ghosts`,
 };
