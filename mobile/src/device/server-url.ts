@@ -1,0 +1,4 @@
+/** The backend's address, set when the app is built. */
+export const serverUrl: string = (
+  process.env.EXPO_PUBLIC_API_URL || 'http://localhost:3000'
+).replace(/\/$/, '');
