@@ -1,0 +1,121 @@
+import { splitName, type Name } from '../capture/names';
+import type { Chapter } from '../chapters/schema';
+import { tidyLine, tidyText } from '../common/fields';
+import { fold } from '../common/fold';
+import { groupBy } from '../common/lists';
+import { readInterests } from '../interests/reader';
+import * as fields from '../pnms/fields';
+import type { Detail, Pnm } from '../pnms/schema';
+import { isPlaceholder, readCell, readTags } from './cells';
+import type { Layout } from './layout';
+import { columnLetter, type TableRow } from './table';
+import { TARGET_LABELS, VALUE_FIELDS, type Target, type ValueField } from './targets';
+
+/** What one row says about a person. Either part of the name may be empty. */
+export interface Entry extends Name, Partial<Pick<Pnm, ValueField | 'stage'>> {
+  interests: string[];
+  tags: string[];
+  details: Detail[];
+  /** What could not be read as it was typed, and what became of it. */
+  notes: string[];
+}
+
+const LONGEST_LABEL = 200;
+const LONGEST_DETAIL = 2000;
+const LONGEST_LIST = 2000;
+
+export const excerpt = (text: string): string =>
+  text.length > 60 ? `${text.slice(0, 59)}…` : text;
+
+// Narrower than a placeholder, because Na and Null are real last names.
+const NO_NAME = /^(?:n\/a|tb[ad]|[-–—?.]+)$/i;
+
+/** Gives a name typed in one case its capitals, and leaves any other as it is. */
+function nameFrom(firstName: string, lastName: string): Name {
+  const typed = `${lastName}, ${firstName}`;
+  const isOneCase = typed === typed.toUpperCase() || typed === typed.toLowerCase();
+  if (!isOneCase || !firstName || !lastName) return { firstName, lastName };
+  const recased = splitName(typed);
+  const isSameSplit = fold(`${recased.lastName}, ${recased.firstName}`) === fold(typed);
+  return isSameSplit ? recased : { firstName, lastName };
+}
+
+function readName(cell: (target: Target) => string, isExport: boolean): Name {
+  if (isExport) return { firstName: cell('firstName'), lastName: cell('lastName') };
+  const part = (target: Target) => tidyLine(cell(target)).replace(NO_NAME, '');
+  const [first, last] = [part('firstName'), part('lastName')];
+  if (first && last) return nameFrom(first, last);
+  // Someone who typed their whole name into one box of two.
+  const whole = part('fullName') || (/[ ,]/.test(first) ? first : '');
+  return whole ? splitName(whole.slice(0, LONGEST_LABEL)) : { firstName: first, lastName: last };
+}
+
+function keepDetail(entry: Entry, label: string, typed: string): void {
+  const value = tidyText(typed);
+  if (value.length > LONGEST_DETAIL) {
+    entry.notes.push(`"${excerpt(label)}" was cut to its first 2,000 characters`);
+  }
+  if (value === '') return;
+  entry.details.push({
+    label: label.slice(0, LONGEST_LABEL),
+    value: value.slice(0, LONGEST_DETAIL),
+  });
+}
+
+function setAside(entry: Entry, target: Target, typed: string, problem: string): void {
+  const label = TARGET_LABELS[target];
+  keepDetail(entry, `${label} (as typed)`, typed);
+  entry.notes.push(`${label} "${excerpt(typed)}" is kept as a detail. ${problem}`);
+}
+
+/** Reads a row. A value that its field refuses becomes a detail, so nothing typed is lost. */
+export function readEntry({ cells }: TableRow, layout: Layout, chapter: Chapter): Entry {
+  const filled = cells.flatMap((text, column) => (text ? { text, column } : []));
+  const byTarget = groupBy(filled, ({ column }) => layout.mapping[column]);
+  const textsOf = (target: Target) => (byTarget.get(target) ?? []).map(({ text }) => text);
+  const cell = (target: Target) =>
+    textsOf(target)
+      .filter((text, at) => at === 0 || !isPlaceholder(text))
+      .join(', ');
+
+  const entry: Entry = {
+    ...readName(cell, layout.isExport),
+    interests: [],
+    tags: [],
+    details: [],
+    notes: [],
+  };
+
+  for (const field of VALUE_FIELDS) {
+    const typed = cell(field);
+    if (typed === '') continue;
+    const reading = readCell(field, typed);
+    if ('problem' in reading) setAside(entry, field, typed, reading.problem);
+    else Object.assign(entry, { [field]: reading.value });
+  }
+
+  for (const typed of textsOf('interests')) {
+    if (typed.length > LONGEST_LIST)
+      setAside(entry, 'interests', typed, 'It is too long for a list');
+    else if (!isPlaceholder(typed)) {
+      entry.interests.push(...readInterests([tidyText(typed)], chapter.interestMerges));
+    }
+  }
+
+  for (const typed of textsOf('tags')) {
+    if (!layout.isExport && isPlaceholder(typed)) continue;
+    const { data, error } = fields.tags.safeParse(readTags(typed.slice(0, LONGEST_LIST * 2)));
+    if (error) setAside(entry, 'tags', typed, error.issues[0]?.message ?? '');
+    else entry.tags.push(...data);
+  }
+
+  for (const typed of textsOf('stage')) {
+    entry.stage = chapter.pnmStages.find((stage) => fold(stage) === fold(typed));
+    if (!entry.stage) setAside(entry, 'stage', typed, 'The chapter has no such stage');
+  }
+
+  for (const { text, column } of byTarget.get('detail') ?? []) {
+    keepDetail(entry, layout.headers[column] || `Column ${columnLetter(column)}`, text);
+  }
+  return entry;
+}

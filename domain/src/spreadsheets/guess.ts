@@ -1,0 +1,54 @@
+import { fold } from '../common/fold';
+import { givenNamesFor } from '../duplicates/nicknames';
+import { isClassStanding, isNameLike, looksLike, mostly } from './shapes';
+import { valuesIn, type Table } from './table';
+import type { Target } from './targets';
+
+const isPlace = (cell: string) => /^[\p{L} .'’-]+, ?(?:[A-Z]{2}|D\.C\.)$/u.test(cell);
+const isDecimal = (cell: string) => /^\d[.,]\d/.test(cell);
+const isFullYear = (cell: string) => /^(?:\D*20[1-4]\d(?:\.0+)?|['‘’]\d\d)$/.test(cell);
+const hasSeveralWords = (cell: string) => /[\s,]/.test(cell);
+
+const allDiffer = (cells: string[]) => new Set(cells).size > cells.length * 0.8;
+
+/** The field that a column with no header holds, going by its values. Names are found apart. */
+export function guessTarget(cells: string[]): Target | null {
+  if (looksLike('email', cells)) return 'email';
+  if (looksLike('phone', cells)) return 'phone';
+  if (mostly(cells, isFullYear) && new Set(cells).size <= 8) return 'gradYear';
+  if (looksLike('gpa', cells) && cells.some(isDecimal)) return 'gpa';
+  if (looksLike('pnmNumber', cells) && allDiffer(cells)) return 'pnmNumber';
+  if (mostly(cells, isPlace)) return 'hometown';
+  return null;
+}
+
+/** How often a column's value starts the row's email address or is a known first name. */
+function firstNameEvidence(sample: Table, column: number): number {
+  return sample.filter(({ cells }) => {
+    const name = fold(cells[column] ?? '');
+    const startsEmail = (cell: string) => cell.includes('@') && fold(cell).startsWith(name);
+    return name !== '' && (givenNamesFor(name).length > 0 || cells.some(startsEmail));
+  }).length;
+}
+
+/** The name column, or the two of them, among columns that hold nothing else. */
+export function guessNames(sample: Table, free: readonly number[]): Map<number, Target> {
+  const [left, right] = free.filter((column) => {
+    const cells = valuesIn(sample, column);
+    return (
+      cells.length * 2 >= sample.length &&
+      mostly(cells, (cell) => isNameLike(cell) && !isClassStanding(cell))
+    );
+  });
+  if (left === undefined) return new Map();
+  if (right === undefined || mostly(valuesIn(sample, left), hasSeveralWords)) {
+    return new Map([[left, 'fullName']]);
+  }
+  // Some last names are first names too, so one such row doesn't turn the columns round.
+  const lead = firstNameEvidence(sample, right) - firstNameEvidence(sample, left);
+  const [first, last] = lead > 1 ? [right, left] : [left, right];
+  return new Map([
+    [first, 'firstName'],
+    [last, 'lastName'],
+  ]);
+}

@@ -1,0 +1,130 @@
+import { describeLikeness, duplicateIndex, MAX_PER_CLUE } from '../duplicates/find';
+import { foldName, keysOf, perRow } from '../duplicates/keys';
+import type { Pnm } from '../pnms/schema';
+import type { Entry } from './entry';
+
+/** Someone a row can be: a stored PNM, or one that an earlier row adds. */
+export interface Known {
+  /** The id of a stored PNM. One added by a row is "row-12", which is the same in every preview. */
+  key: string;
+  pnm: Pnm;
+  before: Pnm | null;
+  /** The first row that was about them. */
+  row: number | null;
+}
+
+export interface Likeness {
+  known: Known;
+  reason: string;
+}
+
+export type Match =
+  | { kind: 'same'; known: Known }
+  /** Nothing happens to the row until the user says who it is. */
+  | { kind: 'unclear'; why: string; likenesses: Likeness[] }
+  | { kind: 'new'; likenesses: Likeness[] };
+
+const IDENTIFIERS = ['number', 'phone', 'email'] as const;
+const MOST_OFFERED = 3;
+
+/** "Austin" and "Austin, TX" don't tell two people apart; "Portland, OR" and "Portland, ME" do. */
+const placeOf = perRow(({ hometown }: Pnm | Entry) => (hometown ? `${foldName(hometown)} ` : ''));
+
+function agreements(entry: Entry, pnm: Pnm): number {
+  const [ours, theirs] = [keysOf(entry), keysOf(pnm)];
+  return IDENTIFIERS.filter((key) => ours[key] !== null && ours[key] === theirs[key]).length;
+}
+
+function compatibleWith(entry: Entry): (known: Known) => boolean {
+  const [ours, place] = [keysOf(entry), placeOf(entry)];
+  const given = IDENTIFIERS.filter((key) => ours[key] !== null);
+  return ({ pnm }) => {
+    const theirs = keysOf(pnm);
+    if (given.some((key) => theirs[key] !== null)) return false;
+    return placeOf(pnm).startsWith(place) || place.startsWith(placeOf(pnm));
+  };
+}
+
+/** The chapter's PNMs as the import has left them so far, indexed to say who a row is. */
+export function rosterOf(stored: readonly Pnm[]) {
+  const everyone = new Map<string, Known>();
+  const files = new Map<string, Set<Known>>();
+  const lookalikes = duplicateIndex<Pnm>();
+  const filed = (file: string) => [...(files.get(file) ?? [])];
+
+  function filesOf(person: Pnm | Entry) {
+    const keys = keysOf(person);
+    const { name, number } = keys;
+    const exact = IDENTIFIERS.flatMap((key) => (keys[key] ? `${name}\n${key}\n${keys[key]}` : []));
+    return { name: `name\n${name}`, number: number ? `number\n${number}` : '', exact };
+  }
+
+  function allFilesOf(pnm: Pnm): string[] {
+    const { name, number, exact } = filesOf(pnm);
+    return [name, ...exact, ...(number ? [number] : [])];
+  }
+
+  /** Adds someone, or files them anew under what a row has changed. */
+  function put(known: Known, pnm: Pnm): void {
+    if (everyone.has(pnm.id))
+      for (const file of allFilesOf(known.pnm)) files.get(file)?.delete(known);
+    known.pnm = pnm;
+    everyone.set(pnm.id, known);
+    for (const file of allFilesOf(pnm)) files.set(file, (files.get(file) ?? new Set()).add(known));
+    lookalikes.add(pnm);
+  }
+
+  function likenessesOf(entry: Entry): Likeness[] {
+    const found = new Map<Known, string>();
+    for (const duplicate of lookalikes.find(entry)) {
+      const known = everyone.get(duplicate.person.id);
+      if (known && !found.has(known)) found.set(known, describeLikeness(duplicate));
+    }
+    return Array.from(found, ([known, reason]) => ({ known, reason })).slice(0, MOST_OFFERED);
+  }
+
+  const unclear = (why: string, among: Known[], reason: string): Match => ({
+    kind: 'unclear',
+    why,
+    likenesses: among.slice(0, MAX_PER_CLUE).map((known) => ({ known, reason })),
+  });
+
+  function namesakesOf(entry: Entry): Known[] {
+    const { name, exact } = filesOf(entry);
+    const agreeing = [...new Set(exact.flatMap(filed))];
+    if (agreeing.length === 0) return filed(name).filter(compatibleWith(entry));
+    const most = Math.max(...agreeing.map(({ pnm }) => agreements(entry, pnm)));
+    return agreeing.filter(({ pnm }) => agreements(entry, pnm) === most);
+  }
+
+  function match(entry: Entry): Match {
+    const hasName = keysOf(entry).name !== null;
+    const namesakes = hasName ? namesakesOf(entry) : [];
+    if (namesakes.length > 1) {
+      return unclear(`${namesakes.length} PNMs have this name`, namesakes, 'Same name');
+    }
+    if (namesakes[0]) return { kind: 'same', known: namesakes[0] };
+
+    const holders = filed(filesOf(entry).number);
+    const part = foldName(entry.firstName || entry.lastName);
+    const [holder] = holders;
+    if (!hasName && holder && holders.length === 1) {
+      const parts = [holder.pnm.firstName, holder.pnm.lastName].map(foldName);
+      if (part === '' || parts.includes(part)) return { kind: 'same', known: holder };
+    }
+    // A number that repeats within the file is a typo or a count per group, and loses nobody.
+    const rivals = hasName ? holders.filter(({ before }) => before?.pnmNumber) : holders;
+    if (rivals.length > 0) {
+      const whose = rivals.length > 1 ? 'several PNMs' : 'a PNM with another name';
+      return unclear(`Number ${entry.pnmNumber} belongs to ${whose}`, rivals, 'Same PNM number');
+    }
+    return { kind: 'new', likenesses: hasName ? likenessesOf(entry) : [] };
+  }
+
+  /** Another PNM who has the number that this row would give to `known`. */
+  const otherHolder = (entry: Entry, known: Known): Known | undefined =>
+    filed(filesOf(entry).number).find((holder) => holder !== known);
+
+  for (const pnm of stored) put({ key: pnm.id, pnm, before: pnm, row: null }, pnm);
+  return { put, match, otherHolder, everyone };
+}
