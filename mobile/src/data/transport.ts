@@ -26,7 +26,7 @@ export function createTransport(send: Http, socket: Socket, outbox: Outbox, clie
       const upload = { bytes: z.util.base64ToUint8Array(base64), type };
       return call(endpoint, { ...parts, upload, timeoutMs: UPLOAD_TIMEOUT_MS });
     },
-    message: (endpoint, body) =>
+    message: (endpoint: Endpoint, body: unknown) =>
       socket.isLive()
         ? socket.sendMessage({ ...(body as object), clientId })
         : call(endpoint, { body }),
