@@ -24,6 +24,10 @@ const SECOND_GIVEN_NAMES = setOf(
     'william carlos jose luis pablo manuel antonio miguel angel sofia isabel fernanda paula',
 );
 
+/** Model-written: family names that usually come before a second one, as in García López. */
+const FIRST_OF_TWO_SURNAMES =
+  /^(?:\w{3,}ez|garcia|torres|flores|rivera|morales|reyes|cruz|ortiz|ruiz|diaz|castillo|ramos|mendoza|vargas|castro|romero|silva|santos)$/;
+
 const bare = (word: string) => fold(word).replace(/\.$/, '');
 
 export const isSuffix = (word: string): boolean =>
@@ -33,6 +37,8 @@ export const isParticle = (word: string): boolean =>
   LOWER_CASE_PARTICLES.has(bare(word)) || CAPITAL_PARTICLES.has(bare(word));
 
 export const isSecondGivenName = (word: string): boolean => SECOND_GIVEN_NAMES.has(bare(word));
+
+export const opensDoubleSurname = (word: string): boolean => FIRST_OF_TWO_SURNAMES.test(bare(word));
 
 export const isInitial = (word: string): boolean => /^\p{L}\.?$/u.test(word);
 
@@ -69,7 +75,8 @@ function lastNameStart(words: string[]): number {
   if (particle >= 0) return particle + 1;
   // Four names are usually two given names and two family names.
   const twoFamilyNames = middle.length > 1 && !middle.slice(-1).some(isGivenPart);
-  return Math.max(1, twoFamilyNames ? end - 1 : end);
+  const isDouble = twoFamilyNames || middle.slice(-1).some(opensDoubleSurname);
+  return Math.max(1, isDouble ? end - 1 : end);
 }
 
 const isGivenPart = (word: string) =>

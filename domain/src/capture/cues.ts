@@ -1,0 +1,54 @@
+import { setOf } from './names';
+
+/** What the words after a cue are. An aside is about something else, such as "knows Ava". */
+export type Cue = 'name' | 'firstName' | 'lastName' | 'hometown' | 'major' | 'interests' | 'aside';
+
+const PHRASES: Record<Cue, string> = {
+  name: 'name, full name, named, this is, meet, add',
+  firstName: 'first name',
+  lastName: 'last name, surname',
+  hometown: 'from, hometown, home town, grew up in, lives in, raised in, originally from',
+  major:
+    'major, majors, major in, majors in, majoring, majoring in, double major in, ' +
+    'double majoring in, studying, studies, to study',
+  interests:
+    'likes, like, loves, love, enjoys, enjoy, into, plays, play, played, interests, interest, ' +
+    'interested in, hobbies, hobby, fan of, obsessed with',
+  aside:
+    'not, doesnt, does not, dont, isnt, never, hates, dislikes, knows, met at, met her, met him, ' +
+    'met them, friend, friends with, friends of, roommate, sister, brother, cousin, mom, dad, ' +
+    'went to, goes by, referred, note, notes, minor, minoring, allergic, works at',
+};
+
+let cues: Map<string, Cue> | undefined;
+
+export function cueCalled(key: string): Cue | undefined {
+  cues ??= new Map(
+    Object.entries(PHRASES).flatMap(([cue, phrases]) =>
+      phrases.split(', ').map((phrase) => [phrase, cue as Cue]),
+    ),
+  );
+  return cues.get(key);
+}
+
+/** Words that hold a sentence together and say nothing by themselves. */
+export const FILLERS = setOf(
+  'a an and also the is are was has have with she shes he hes they theyre her his their i im my ' +
+    'its who but um uh just met pnm to',
+);
+
+/** Words of a remark, which are no part of a name, a town or an unlisted interest. */
+export const REMARKS = setOf(
+  'legacy transfer student really very super so pretty kind kinda nice funny cool great shy ' +
+    'quiet loud chill friendly outgoing smart tall good fit vibe vibes girl guy maybe seems wants ' +
+    'gpa email phone class of in no needs at on for about by from invite back follow up call text came said asked',
+);
+
+/** People's names that are also an interest, a city or a state. */
+export const ALSO_NAMES = setOf(
+  'hunter fisher baker cook archer walker rider ryder dancer art faith hope bowler skip chase ' +
+    'reed read piper harper gardner gardener singer potter painter weaver brewer church park ' +
+    'beach king bass golden christian cooper rose sailor ski swift ford jordan cricket ' +
+    'austin houston dallas jackson washington madison charlotte savannah lincoln phoenix ' +
+    'brooklyn montgomery virginia georgia montana eugene cheyenne cleveland mclean richmond',
+);
