@@ -1,0 +1,14 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+export interface PickedDocument {
+  name: string;
+  /** Can be appended to a `FormData`, and has the `size` in bytes. */
+  file: Blob;
+}
+
+/** Answers null if the user backs out. */
+export async function pickDocument(mimeTypes = ['*/*']): Promise<PickedDocument | null> {
+  const picked = (await getDocumentAsync({ type: mimeTypes })).assets?.[0];
+  return picked ? { name: picked.name, file: new File(picked.uri) } : null;
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Icon } from '../Icon';
+import { PickerSheet, type PickerSheetProps } from '../PickerSheet';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+import { Labelled, layout, useBoxStyles } from './Labelled';
+import { useField, type FieldProps } from './use-field';
+
+const NAMES_SHOWN = 3;
+
+type PickerFieldProps = FieldProps &
+  Pick<PickerSheetProps, 'items' | 'multiple' | 'noneLabel' | 'emptyMessage'> & {
+    placeholder?: string;
+  };
+
+function listed(titles: string[]): string {
+  const more = titles.length - NAMES_SHOWN;
+  return titles.slice(0, NAMES_SHOWN).join(', ') + (more > 0 ? ` and ${more} more` : '');
+}
+
+/** A choice from a long list. The value is an id or null, or with `multiple` a list of ids. */
+export function PickerField(props: PickerFieldProps) {
+  const { label, items, multiple, noneLabel, emptyMessage, placeholder } = props;
+  const { value, setValue, error } = useField<string | string[] | null>(props);
+  const [open, setOpen] = useState(false);
+  const box = useBoxStyles();
+  const ids = new Set([value ?? []].flat());
+  const chosen = listed(items.filter(({ id }) => ids.has(id)).map(({ title }) => title));
+  const shown = chosen || (placeholder ?? noneLabel ?? 'Choose');
+
+  return (
+    <Labelled {...props} error={error}>
+      <Tap
+        label={`${label}: ${shown}`}
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpen(true);
+        }}
+        style={[box.box, box.padded, error ? box.invalid : null]}
+      >
+        <Text color={chosen ? 'text' : 'placeholder'} numberOfLines={2} style={layout.fill}>
+          {shown}
+        </Text>
+        <Icon name="chevron-down" size={16} color="muted" />
+      </Tap>
+      <PickerSheet
+        {...{ items, multiple, noneLabel, emptyMessage }}
+        visible={open}
+        title={label}
+        selected={[...ids]}
+        onPick={(picked) => setValue(multiple ? picked : (picked[0] ?? null))}
+        onClose={() => setOpen(false)}
+      />
+    </Labelled>
+  );
+}
