@@ -1,5 +1,23 @@
-import { View } from 'react-native';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { restoreAppearance } from '@/app/appearance';
+import { Root } from '@/app/Root';
+import { startDeviceClient } from '@/data/device-client';
+import { restoreHeldLink } from '@/navigation/held-link';
 
+void preventAutoHideAsync();
+
+const client = startDeviceClient();
+const restoring = Promise.all([restoreAppearance(), restoreHeldLink()]);
+
+/** Keeps the splash screen up until the first frame can be drawn in the right colours. */
 export function App() {
-  return <View />;
+  const [restored, setRestored] = useState(false);
+
+  useEffect(() => {
+    if (restored) void hideAsync();
+    else void restoring.then(() => setRestored(true));
+  }, [restored]);
+
+  return restored ? <Root client={client} /> : null;
 }

@@ -37,7 +37,10 @@ function linkingFor(phase: Phase): LinkingOptions<ParamListBase> {
 
 function navigationTheme({ scheme, page, card, text, border, ink }: Colors) {
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
-  return { ...base, colors: { ...base.colors, background: page, card, text, border, primary: ink } };
+  return {
+    ...base,
+    colors: { ...base.colors, background: page, card, text, border, primary: ink },
+  };
 }
 
 interface AppNavigatorProps {

@@ -1,10 +1,13 @@
 import { Component, type ReactNode } from 'react';
+import { ErrorState } from '@/ui/ErrorState';
+import { Page } from '@/ui/Page';
 
 interface ErrorBoundaryProps {
-  fallback: (retry: () => void) => ReactNode;
+  title: string;
   children: ReactNode;
 }
 
+/** Turns a crash while drawing into a page with a way out. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boolean }> {
   override state = { failed: false };
 
@@ -13,7 +16,15 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boole
   }
 
   override render() {
-    const { fallback, children } = this.props;
-    return this.state.failed ? fallback(() => this.setState({ failed: false })) : children;
+    if (!this.state.failed) return this.props.children;
+    return (
+      <Page title={this.props.title}>
+        <ErrorState
+          title="Something went wrong"
+          message="Nothing that you saved is lost."
+          onRetry={() => this.setState({ failed: false })}
+        />
+      </Page>
+    );
   }
 }

@@ -26,12 +26,39 @@ import { MissingScreen } from './MissingScreen';
 import { SHARED_ROUTES, type Route } from './routes';
 import type { AnyScreen } from './screen';
 
-const declared = [accounts, attendance, bids, capture, chapters, chat, duplicates, events, forms, home, interests, matching, members, notes, notifications, pairing, photos, pnms, ranking, search, settings, spreadsheets, tasks, votes].flatMap((screens) => Object.entries(screens));
+const declared = [
+  accounts,
+  attendance,
+  bids,
+  capture,
+  chapters,
+  chat,
+  duplicates,
+  events,
+  forms,
+  home,
+  interests,
+  matching,
+  members,
+  notes,
+  notifications,
+  pairing,
+  photos,
+  pnms,
+  ranking,
+  search,
+  settings,
+  spreadsheets,
+  tasks,
+  votes,
+].flatMap((screens) => Object.entries(screens));
 
 const shared = new Map<string, Route>(Object.entries(SHARED_ROUTES));
 
 /** Every screen by name. `Screens` has already checked each one against its own parameters. */
 export const registry = new Map<string, AnyScreen>([
   ...[...shared].map(([name, route]) => [name, { ...route, component: MissingScreen }] as const),
-  ...declared.map(([name, screen]) => [name, { ...shared.get(name), ...screen } as AnyScreen] as const),
+  ...declared.map(
+    ([name, screen]) => [name, { ...shared.get(name), ...screen } as AnyScreen] as const,
+  ),
 ]);

@@ -4,7 +4,6 @@ import { memo, type ReactNode } from 'react';
 import { useCan } from '@/data/hooks';
 import { RestWhenHidden } from '@/device/RestWhenHidden';
 import { EmptyState } from '@/ui/EmptyState';
-import { ErrorState } from '@/ui/ErrorState';
 import { Page } from '@/ui/Page';
 import { ErrorBoundary } from './ErrorBoundary';
 import { lazyScreen } from './lazy-screen';
@@ -17,12 +16,6 @@ export function hostFor(screen: AnyScreen) {
   const { title, permission, hideTabBar } = screen;
   const Screen = memo(screen.load ? lazyScreen(title, screen.load) : screen.component);
 
-  const crashed = (retry: () => void) => (
-    <Page title={title}>
-      <ErrorState title="Something went wrong" message="Nothing you saved is lost." onRetry={retry} />
-    </Page>
-  );
-
   return function ScreenHost({ route }: { route: { params?: AnyParams } }) {
     let content = <Screen params={route.params ?? NO_PARAMS} />;
     if (permission) content = <Permitted {...{ title, permission }}>{content}</Permitted>;
@@ -32,7 +25,7 @@ export function hostFor(screen: AnyScreen) {
     }
     return (
       <RestWhenHidden>
-        <ErrorBoundary fallback={crashed}>{content}</ErrorBoundary>
+        <ErrorBoundary title={title}>{content}</ErrorBoundary>
       </RestWhenHidden>
     );
   };

@@ -23,7 +23,10 @@ export interface Navigator {
 
 /** A stack's first screen is returned to, so that it is never in the stack twice. */
 const open =
-  (otherwise: typeof StackActions.push | typeof StackActions.replace, [name, params]: Destination) =>
+  (
+    otherwise: typeof StackActions.push | typeof StackActions.replace,
+    [name, params]: Destination,
+  ) =>
   (state: NavigationState): NavigationAction =>
     state.routes[0]?.name === name ? StackActions.popTo(name, params) : otherwise(name, params);
 

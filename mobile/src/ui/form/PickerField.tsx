@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { formatNames } from '../format';
 import { Icon } from '../Icon';
 import { PickerSheet, type PickerSheetProps } from '../PickerSheet';
 import { Tap } from '../Tap';
@@ -7,17 +8,10 @@ import { Text } from '../Text';
 import { Labelled, layout, useBoxStyles } from './Labelled';
 import { useField, type FieldProps } from './use-field';
 
-const NAMES_SHOWN = 3;
-
 type PickerFieldProps = FieldProps &
   Pick<PickerSheetProps, 'items' | 'multiple' | 'noneLabel' | 'emptyMessage'> & {
     placeholder?: string;
   };
-
-function listed(titles: string[]): string {
-  const more = titles.length - NAMES_SHOWN;
-  return titles.slice(0, NAMES_SHOWN).join(', ') + (more > 0 ? ` and ${more} more` : '');
-}
 
 /** A choice from a long list. The value is an id or null, or with `multiple` a list of ids. */
 export function PickerField(props: PickerFieldProps) {
@@ -26,7 +20,7 @@ export function PickerField(props: PickerFieldProps) {
   const [open, setOpen] = useState(false);
   const box = useBoxStyles();
   const ids = new Set([value ?? []].flat());
-  const chosen = listed(items.filter(({ id }) => ids.has(id)).map(({ title }) => title));
+  const chosen = formatNames(items.filter(({ id }) => ids.has(id)).map(({ title }) => title));
   const shown = chosen || (placeholder ?? noneLabel ?? 'Choose');
 
   return (

@@ -1,0 +1,17 @@
+import { useRoute } from '@react-navigation/native';
+import { ChatButton } from '@/features/chat/ChatButton';
+import { useNavigator } from '@/navigation/use-navigator';
+import { IconButton } from '@/ui/IconButton';
+
+export function HeaderTray() {
+  const { navigate } = useNavigator();
+  const { name } = useRoute();
+  return (
+    <>
+      {name !== 'Search' && (
+        <IconButton icon="search" label="Search" onPress={() => navigate('Search')} />
+      )}
+      <ChatButton />
+    </>
+  );
+}
