@@ -1,4 +1,5 @@
 // Redraws the app's icons: a chapter house whose columns are people.
+import { Buffer } from 'node:buffer';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 

@@ -41,11 +41,15 @@ export async function renderScreen(element: ReactElement, seed: Seed = {}) {
 }
 
 /** Lets the promises that an action started run out, and draws the result. */
-export const settle = (action?: () => unknown) =>
-  act(async () => {
+export async function settle(action?: () => unknown) {
+  const tick = () => new Promise((resolve) => setTimeout(resolve));
+  await act(async () => {
     action?.();
-    await new Promise((resolve) => setTimeout(resolve));
+    await tick();
   });
+  // React draws only as `act` ends, and what it draws may start more work.
+  await act(tick);
+}
 
 export const press = (name: string | RegExp, role = 'button') =>
   settle(() => fireEvent.press(screen.getByRole(role, { name })));

@@ -1,4 +1,4 @@
-import { createLinks } from './links';
+import { createLinks, tabRouteName } from './links';
 import { SHARED_ROUTES } from './routes';
 
 const links = createLinks(
@@ -25,7 +25,7 @@ describe('links', () => {
 
   test("a link opens above its tab's own screen", () => {
     expect(tabOf('/events/e1/door')).toMatchObject({
-      name: 'EventsTab',
+      name: tabRouteName('Events'),
       state: { routes: [{ name: 'Events' }, { name: 'Door', params: { eventId: 'e1' } }] },
     });
     expect(tabOf('/pnms?stage=Met').state.routes).toEqual([

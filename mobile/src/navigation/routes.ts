@@ -57,7 +57,7 @@ export type ScreenName = keyof ScreenParams;
 
 /** A screen's name, then its parameters unless it can do without. */
 export type Destination = {
-  [Name in ScreenName]: Partial<ScreenParams[Name]> extends ScreenParams[Name]
+  [Name in ScreenName]: NoParams extends ScreenParams[Name]
     ? [name: Name, params?: ScreenParams[Name]]
     : [name: Name, params: ScreenParams[Name]];
 }[ScreenName];

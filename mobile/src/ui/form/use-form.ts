@@ -1,6 +1,6 @@
 import { fieldErrors, Refusal, type FieldErrors } from '@chapter/domain/api/refusal';
 import { useFormik, type FormikErrors, type FormikHelpers, type FormikValues } from 'formik';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type * as z from 'zod';
 
 export interface FormOptions<Values, Schema extends z.ZodType> {
@@ -30,6 +30,12 @@ function summarize(errors: FieldErrors, fields: Map<string, MountedField>): stri
   return first.focus ? undefined : `Check “${first.label}”`;
 }
 
+function useNextDraw(): () => Promise<void> {
+  const [waiting, setWaiting] = useState<{ resolve(): void }>();
+  useEffect(() => waiting?.resolve(), [waiting]);
+  return () => new Promise((resolve) => setWaiting({ resolve }));
+}
+
 /** Formik, validated by a zod schema. Errors are keyed by dotted path, as the backend's are. */
 export function useForm<Values extends FormikValues, Schema extends z.ZodType>(
   options: FormOptions<Values, Schema>,
@@ -39,6 +45,7 @@ export function useForm<Values extends FormikValues, Schema extends z.ZodType>(
   const [fields] = useState(() => new Map<string, MountedField>());
   const [saved, setSaved] = useState<Values>();
   const [failure, setFailure] = useState<string>();
+  const nextDraw = useNextDraw();
 
   function check(values: Values): FieldErrors {
     const { error } = schema.safeParse(prepare(values));
@@ -54,6 +61,8 @@ export function useForm<Values extends FormikValues, Schema extends z.ZodType>(
     validate: check,
     validateOnBlur: false,
     async onSubmit(values, helpers) {
+      // Otherwise a save that navigates at once could meet a guard that still thinks it dirty.
+      await nextDraw();
       try {
         await onSubmit(schema.parse(prepare(values)), helpers);
         setSaved(values);
