@@ -1,3 +1,4 @@
+import { TEXT_FIELDS } from '../capture/reading';
 import { fold } from '../common/fold';
 import { uniqueBy } from '../common/lists';
 import type { Detail, Pnm } from '../pnms/schema';
@@ -5,15 +6,7 @@ import { emailKey, foldName, numberKey, phoneKey } from './keys';
 
 /** The fields that hold one value, so that two profiles of a person can disagree on them. */
 export const MERGE_FIELDS = [
-  'firstName',
-  'lastName',
-  'phone',
-  'email',
-  'hometown',
-  'major',
-  'gradYear',
-  'gpa',
-  'pnmNumber',
+  ...TEXT_FIELDS,
   'pointPersonId',
   'photoUrl',
   'stage',
