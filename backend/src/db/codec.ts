@@ -1,0 +1,48 @@
+import {
+  COLLECTION_NAMES,
+  collections,
+  type CollectionName,
+  type Rows,
+} from '@chapter/domain/sync/collections';
+import * as z from 'zod';
+
+export type Cells = Record<string, unknown>;
+
+/** Converts a collection's rows to table cells and back, going by its schema. */
+interface Codec<Row> {
+  columns: string[];
+  encode(row: Row): Cells;
+  decode(cells: Cells): Row;
+}
+
+const kindOf = (field: z.core.$ZodType): string =>
+  field instanceof z.ZodNullable ? kindOf(field.unwrap()) : field._zod.def.type;
+
+function codecFor({ shape }: z.ZodObject): Codec<Cells> {
+  const columns = Object.keys(shape);
+  const ofKind = (...kinds: string[]) =>
+    columns.filter((column) => kinds.includes(kindOf(shape[column])));
+  const [json, booleans] = [ofKind('array', 'object', 'record'), ofKind('boolean')];
+  return {
+    columns,
+    encode(row) {
+      const cells: Cells = {};
+      for (const column of columns) cells[column] = row[column];
+      for (const column of json) cells[column] &&= JSON.stringify(row[column]);
+      for (const column of booleans) if (row[column] !== null) cells[column] = Number(row[column]);
+      return cells;
+    },
+    decode(cells) {
+      for (const column of json) cells[column] &&= JSON.parse(String(cells[column]));
+      for (const column of booleans)
+        if (cells[column] !== null) cells[column] = Boolean(cells[column]);
+      return cells;
+    },
+  };
+}
+
+export const codecs = Object.fromEntries(
+  COLLECTION_NAMES.map((name) => [name, codecFor(collections[name].row)]),
+) as {
+  [Name in CollectionName]: Codec<Rows[Name]>;
+};

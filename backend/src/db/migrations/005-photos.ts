@@ -1,0 +1,3 @@
+import type { Migration } from './parts';
+
+export const photos: Migration = () => Promise.resolve();

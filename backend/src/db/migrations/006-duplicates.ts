@@ -1,0 +1,3 @@
+import type { Migration } from './parts';
+
+export const duplicates: Migration = () => Promise.resolve();

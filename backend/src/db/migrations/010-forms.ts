@@ -1,0 +1,3 @@
+import type { Migration } from './parts';
+
+export const forms: Migration = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { Migration } from './parts';
+
+export const chat: Migration = () => Promise.resolve();

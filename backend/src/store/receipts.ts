@@ -1,0 +1,35 @@
+import { conflict } from '@chapter/domain/api/refusal';
+import type { Writer } from './writer';
+
+export interface ReceiptKey {
+  /** The user's id, or whatever stands for a caller who has no account. */
+  owner: string;
+  clientId: string;
+  operation: string;
+}
+
+/** Applies a write once for its key. A repeat gets the first result, which holds ids and no data. */
+export async function once<Result>(
+  tx: Writer,
+  key: ReceiptKey,
+  apply: () => Promise<Result>,
+): Promise<Result> {
+  const earlier = await tx.db
+    .selectFrom('receipts')
+    .selectAll()
+    .where('owner', '=', key.owner)
+    .where('clientId', '=', key.clientId)
+    .executeTakeFirst();
+  if (earlier) {
+    if (earlier.operation !== key.operation || earlier.chapterId !== tx.chapterId) {
+      throw conflict('client_id_reused', 'That clientId was already used for a different request');
+    }
+    return JSON.parse(earlier.result) as Result;
+  }
+  const result = await apply();
+  await tx.db
+    .insertInto('receipts')
+    .values({ ...key, chapterId: tx.chapterId, result: JSON.stringify(result ?? null) })
+    .execute();
+  return result;
+}

@@ -1,0 +1,54 @@
+import { notFound } from '@chapter/domain/api/refusal';
+import type { Actor } from '@chapter/domain/members/roles';
+import type { LiveEvent } from '@chapter/domain/sync/frames';
+import type { Db } from '../db/tables';
+import type { Bus } from '../live/bus';
+import { createHead, lockHead, logChanges, type Head } from './change-log';
+import type { Reactions } from './reactions';
+import { once, type ReceiptKey } from './receipts';
+import { sharedCommit } from './shared-commit';
+import { Writer } from './writer';
+
+export interface WritePlan<Result, Answer> {
+  chapterId: string;
+  newChapter?: boolean;
+  /** Says who is acting, or refuses, once the chapter is locked. Absent for the backend's own work. */
+  authorize?(db: Db): Promise<Actor>;
+  receipt?: ReceiptKey;
+  /** The name under which sockets hear of the change. */
+  event?: LiveEvent;
+  /** Makes the change. Its result goes on the receipt, so it holds ids and counts only. */
+  apply(tx: Writer): Promise<Result>;
+  /** Builds the answer from that result, for the first call and for repeats alike. */
+  answer?(tx: Writer, result: Result): Promise<Answer> | Answer;
+}
+
+export type Write = <Result, Answer = undefined>(
+  plan: WritePlan<Result, Answer>,
+) => Promise<{ answer: Answer; head: Head; actor: Actor | null }>;
+
+/** The one way in which a chapter's data changes. It resolves only after the commit. */
+export function writePath(
+  db: Db,
+  bus: Bus,
+  clock: () => Date,
+  reactions: readonly Reactions[],
+): Write {
+  const commit = sharedCommit(db);
+
+  return async <Result, Answer>(plan: WritePlan<Result, Answer>) => {
+    const { chapterId, receipt, event = 'dashboard.changed' } = plan;
+    const written = await commit(chapterId, async (trx) => {
+      const before = await (plan.newChapter ? createHead : lockHead)(trx, chapterId);
+      const actor = (await plan.authorize?.(trx)) ?? null;
+      if (!before) throw notFound('chapter');
+
+      const tx = new Writer(trx, chapterId, actor, clock().toISOString(), reactions);
+      const result = await (receipt ? once(tx, receipt, () => plan.apply(tx)) : plan.apply(tx));
+      const head = await logChanges(trx, before, tx.touched.values(), event);
+      return { answer: (await plan.answer?.(tx, result)) as Answer, head, actor };
+    });
+    bus.publish({ chapterId });
+    return written;
+  };
+}

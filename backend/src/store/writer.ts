@@ -1,0 +1,132 @@
+import { conflict } from '@chapter/domain/api/refusal';
+import { chunked } from '@chapter/domain/common/lists';
+import type { Actor } from '@chapter/domain/members/roles';
+import type { Audience } from '@chapter/domain/sync/collection';
+import {
+  audienceOf,
+  collections,
+  type CollectionName,
+  type Rows,
+} from '@chapter/domain/sync/collections';
+import { codecs } from '../db/codec';
+import type { Db } from '../db/tables';
+import type { Happenings, Reactions } from './reactions';
+import { Reader, withId, type Filter } from './reader';
+
+/** Keeps a statement well within both databases' limits on parameters. */
+export const ROWS_PER_STATEMENT = 500;
+
+export interface Touch extends Audience {
+  collection: CollectionName;
+  rowId: string;
+  gone: number;
+}
+
+/** Changes one chapter's rows inside the write path, noting each change for the phones. */
+export class Writer extends Reader {
+  readonly touched = new Map<string, Touch>();
+
+  constructor(
+    db: Db,
+    chapterId: string,
+    viewer: Actor | null,
+    /** The time of this write, as ISO text. */
+    readonly now: string,
+    private readonly reactions: readonly Reactions[],
+  ) {
+    super(db, chapterId, viewer);
+  }
+
+  /** Stores whole rows, new or changed. The chapter is locked, so nothing slips between a read and this. */
+  async save<Name extends CollectionName>(name: Name, rows: readonly Rows[Name][]): Promise<void> {
+    const codec = codecs[name];
+    const table: string = name;
+    const changing = codec.columns.filter((column) => column !== 'id' && column !== 'chapterId');
+    for (const chunk of chunked(rows, ROWS_PER_STATEMENT)) {
+      await this.anyTable
+        .insertInto(table)
+        .values(chunk.map((row) => ({ ...codec.encode(row), chapterId: this.chapterId })))
+        .onConflict((clash) =>
+          clash
+            .columns(['chapterId', 'id'])
+            .doUpdateSet(({ ref }) =>
+              Object.fromEntries(changing.map((column) => [column, ref(`excluded.${column}`)])),
+            ),
+        )
+        .execute();
+    }
+    this.touch(name, rows, 0);
+  }
+
+  /** Stores a row whose id the caller may have chosen, and gives that id. */
+  async create<Name extends CollectionName>(name: Name, row: Rows[Name]): Promise<string> {
+    if ((await this.listUnfiltered(name, withId(row.id))).length > 0) {
+      throw conflict('id_taken', `That ${collections[name].noun} already exists`);
+    }
+    await this.save(name, [row]);
+    return row.id;
+  }
+
+  /** Rewrites the matching rows, whoever may see them. Returning the same row leaves it alone. */
+  async update<Name extends CollectionName>(
+    name: Name,
+    filter: Filter<Rows[Name]>,
+    edit: (row: Rows[Name]) => Rows[Name],
+  ): Promise<void> {
+    const edited = (await this.listUnfiltered(name, filter)).flatMap((row) => {
+      const next = edit(row);
+      return next === row ? [] : [next];
+    });
+    await this.save(name, edited);
+  }
+
+  /** Deletes the matching rows, whoever may see them. */
+  async remove<Name extends CollectionName>(name: Name, filter: Filter<Rows[Name]>): Promise<void> {
+    const table: string = name;
+    const rows = await this.listUnfiltered(name, filter);
+    for (const ids of chunked(
+      rows.map(({ id }) => id),
+      ROWS_PER_STATEMENT,
+    )) {
+      await this.anyTable
+        .deleteFrom(table)
+        .where('chapterId', '=', this.chapterId)
+        .where('id', 'in', ids)
+        .execute();
+    }
+    this.withdraw(name, rows);
+  }
+
+  /** Takes rows off the phones. They stay in the database unless `remove` called this. */
+  withdraw<Name extends CollectionName>(name: Name, rows: readonly Rows[Name][]): void {
+    this.touch(name, rows, 1);
+  }
+
+  /** Lets every feature keep its own rows in step with something that happens in this write. */
+  async tell<Name extends keyof Happenings>(
+    name: Name,
+    happening: Happenings[Name],
+  ): Promise<void> {
+    for (const feature of this.reactions) await feature[name]?.(this, happening);
+  }
+
+  /** A time that a phone reports, such as that of an offline tap, kept out of the future. */
+  reportedTime(time: string | undefined): string {
+    return time && time < this.now ? time : this.now;
+  }
+
+  private touch<Name extends CollectionName>(
+    collection: Name,
+    rows: readonly Rows[Name][],
+    gone: number,
+  ): void {
+    for (const row of rows) {
+      this.touched.set(`${collection}/${row.id}`, {
+        collection,
+        rowId: row.id,
+        gone,
+        ...audienceOf(collection, row),
+      });
+    }
+  }
+}
