@@ -33,7 +33,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     const contexts = [];
     const crashes = [];
     await use(async (person, path = '', options = {}) => {
-      const storageState = person ? await signedInAs(server.url, person) : undefined;
+      const storageState = person ? signedInAs(server.url, person) : undefined;
       const context = await browser.newContext({
         ...PHONE,
         baseURL: `${server.url}/app/`,

@@ -1,3 +1,5 @@
-import type { Migration } from './parts';
+import { chapterTable, type Migration } from './parts';
 
-export const votes: Migration = () => Promise.resolve();
+export const votes: Migration = async (schema) => {
+  await chapterTable(schema, 'votes', { status: 'text' }).execute();
+};

@@ -1,0 +1,4 @@
+import type { Pnm } from '@chapter/domain/pnms/schema';
+import type { ComponentType } from 'react';
+
+export const PnmBid: ComponentType<{ pnm: Pnm }> = () => null;
