@@ -37,7 +37,7 @@ const WORDS = {
     play playing played watch watching watched listen listening go going goes went get getting got
     try trying tried spend spending spent take taking attend attending visit visiting follow
     following practice practicing practising start started starting want wanna used use using keep keeping
-    include includes see seeing find finding check checking hang hanging staying hitting hit
+    include includes see seeing find finding check checking hang hanging staying laying sitting grabbing rewatching hitting hit
     learning_to learn_to learning_how_to learn_how_to learning_about learn_about how what
     free_time spare_time down_time quality_time time leisure pastime fun good great nice cool awesome amazing best
     new different various other others own many several few one two three first second stuff thing
@@ -55,7 +55,7 @@ const WORDS = {
     summer winter spring fall season college high_school university campus varsity jv captain
     student freshman sophomore junior senior minor group project skill scene industry
     collection content genre online home local live pickup pick_up casual competitive
-    recreational amateur professional pro indoor outdoor long short old making work working
+    recreational amateur professional pro indoor outdoor long short late busy old making work working
     roommate boyfriend girlfriend partner mom dad parent brother sister`,
 };
 

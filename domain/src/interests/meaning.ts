@@ -20,6 +20,8 @@ const ROUNDS_OFF = new Map<string, readonly Category[]>([
   ['game', ['Sports', 'Games']],
   ['show', ['Movies and TV', 'Music', 'Arts']],
   ['culture', CATEGORIES],
+  ['trip', CATEGORIES],
+  ['movy', ['Movies and TV']],
   ['sery', ['Movies and TV', 'Books and ideas']],
 ]);
 

@@ -1,6 +1,6 @@
 import { wordingsByKey, type Wording } from './catalogue';
 import { partsByKey, type Part } from './grammar';
-import { isBreak, type Token } from './tokens';
+import type { Token } from './tokens';
 
 /** One or more words that mean one thing. */
 export interface Phrase {
@@ -27,7 +27,6 @@ function longestAt(all: Token[], start: number, own: ReadonlyMap<string, string>
   const keys: string[] = [];
   for (const token of all.slice(start, start + LONGEST_PHRASE)) {
     keys.push((keys[keys.length - 1] ?? '') + token.key);
-    if (isBreak(token) && own.size === 0) break;
   }
   for (let end = start + keys.length; end > start; end--) {
     const key = keys[end - start - 1] ?? '';

@@ -18,6 +18,8 @@ describe('wordings', () => {
     ['R&B', ['R&B', 'r and b', 'R&B music']],
     ['Time with friends', ['hanging out w/ friends', 'spending time with my friends']],
     ['Coffee shops', ['cafés', 'trying new coffee shops']],
+    ['K-dramas', ['kdramas', 'k-drama']],
+    ['Magic the Gathering', ['Magic: The Gathering', 'mtg']],
     ['DIY', ['D.I.Y.', 'do-it-yourself']],
   ])('%s', (name, wordings) => {
     expect(readInterests(wordings)).toEqual([name]);

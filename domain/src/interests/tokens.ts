@@ -28,9 +28,7 @@ const NUMBERED = /^\(?(?:1[.)]|a\))(?!\d)/i;
 const NUMBERING = /(?:^|\s)\(?(?:\d{1,2}[.)]|[a-z]\))(?!\d)/gi;
 const EMOJI_MARKS = /[0-9#*]?\ufe0f?\u20e3|\ufe0f|[™ℹ]/g;
 const NOT_PLURAL = new Set(
-  'news blues dramas mls watches mets chiefs braves sales classics outdoors kids cultures'.split(
-    ' ',
-  ),
+  'news blues mls watches mets chiefs braves sales classics outdoors kids cultures'.split(' '),
 );
 
 /** Gives singular and plural one form, which needn't be a word: movie and movies become "movy". */

@@ -97,16 +97,13 @@ Yard games: lawn games, bocce, croquet`,
 
 export const fitness: Shelf = {
   training: `
-Gym: lifting, ~lift, lift weights, lifting weights, ~weights, weightlifting, weight training, strength training, working out, workout, exercise, exercising, excercise, excercising, fitness, gym rat, gymming, keeping fit, keep fit, staying fit, getting fit, staying in shape, staying active, stay active, stay fit, keeping active, being active, physical activity, ~training
-Powerlifting: deadlifting, olympic lifting
-Bodybuilding: bodybuilder
+Gym: lifting, ~lift, lift weights, lifting weights, ~weights, weightlifting, powerlifting, deadlifting, bodybuilding, weight training, strength training, working out, workout, exercise, exercising, excercise, excercising, fitness, gym rat, gymming, keeping fit, keep fit, staying fit, getting fit, staying in shape, staying active, stay active, stay fit, keeping active, being active, physical activity, ~training
 CrossFit
 Calisthenics: pushups, pullups
 Fitness classes +studio: hiit, orangetheory, workout classes, group fitness, aerobics, f45
 Cardio +running: jump rope, stairmaster`,
   running: `
-Running +training: ~run, runner, jogging, jog, i run, to run, for a run, on runs, for runs, run a lot, i run a lot, running a lot, run club, 5k, 10k, trail running, distance running
-Marathons: half marathon, ultramarathon, marathon running, running marathons
+Running +training: ~run, runner, jogging, jog, i run, to run, for a run, on runs, for runs, run a lot, i run a lot, running a lot, run club, 5k, 10k, marathons, half marathons, ultramarathons, trail running, distance running
 Track and field: ~track, track n field, run track, ran track, running track, sprinting, pole vault, hurdles
 Cross country: xc, cross country running, run cross country
 Triathlons +cycling: ironman, triathlete
@@ -137,7 +134,7 @@ Tai chi +studio: qigong`,
 export const outdoors: Shelf = {
   trails: `
 Hiking +nature: hike, hiker, trekking, trek, ~trails, hill walking, nature walks
-Camping +nature: ~camp, glamping
+Camping +nature: ~camp, campfires, bonfires, glamping
 Backpacking +trips
 The outdoors +nature +field-sports +paddling: outdoors, outdoorsy, ~outside, being outside, be outside, going outside, go outside, getting outside, time outside, outdoor activities, outdoor stuff, outdoor sports, outdoor adventures
 National parks +trips: state parks
@@ -165,8 +162,7 @@ Lake days +seaside +paddling: ~lake`,
 The beach +trips: beach, beach days, beach trips, ~ocean, ~sea
 Sunbathing +resting: tanning, pool days, laying out`,
   'field-sports': `
-Fishing +boats: ~fish, to fish, angling, bass fishing, ice fishing
-Fly fishing
+Fishing +boats: ~fish, to fish, angling, bass fishing, ice fishing, fly fishing
 ~Hunting: go hunting, going hunting, turkey hunting, elk hunting, ~hunt, to hunt, bowhunting, deer hunting, duck hunting
 Target shooting: ~shooting, skeet, skeet shooting, trap shooting, clay shooting, shooting range, ~guns, firearms
 Paintball: paintballing
@@ -178,6 +174,7 @@ Stargazing +science: ~stars
 Sunsets +seaside: sunrises
 Picnics +friends
 Hammocking +resting: hammock
+Metal detecting +collecting
 Foraging: mushroom hunting, mushroom picking, mycology
 Rockhounding: collecting rocks, rock collecting, rock tumbling, fossils, fossil hunting, ~minerals`,
   plants: `

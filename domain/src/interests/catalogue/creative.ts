@@ -58,7 +58,7 @@ Harp +playing-music
 Marching band +playing-music: drumline, drum corps
 Orchestra: symphony`,
   singing: `
-Singing +playing-music: sing, singer, vocals, singing songs, voice lessons
+Singing +playing-music: sing, singer, singing in the car, vocals, singing songs, voice lessons
 Choir: chorus, show choir, glee club
 A cappella: acapella
 Karaoke +going-out
@@ -88,7 +88,7 @@ Architecture
 UX design +software: ux, ui, ui design, user experience, product design, figma
 3D modeling +making: 3d modelling, blender, cad, 3d art, 3d design`,
   filmmaking: `
-Photography +visual-art: photographer, photos, taking photos, taking pictures, take pictures, taking pics, ~pictures, ~cameras, photographing, photographs, film photography, photo editing
+Photography +visual-art: photographer, photos, taking photos, taking pictures, take pictures, taking pics, ~pictures, ~cameras, film cameras, photographing, photographs, film photography, photo editing
 Filmmaking +movies: making films, making movies, videography, cinematography, short films, film production, ~filming, ~directing
 Video editing: editing videos, ~editing
 Content creation +online: making videos, video making, vlogging, content creator, creating content, making tiktoks, making youtube videos, youtuber, influencing`,
@@ -103,7 +103,7 @@ Soap making: making soap
 Miniatures +tabletop: miniature painting, painting miniatures, model building, model making, model kits, scale models, gunpla, model trains
 Diamond painting: diamond art
 Glassblowing: stained glass
-Leatherwork: leatherworking
+Leatherwork: leatherworking, leathercraft
 Cosplay +asian-pop +needlecraft: cosplaying, costume making`,
   needlecraft: `
 Crochet +crafts: crocheting, amigurumi
@@ -155,12 +155,12 @@ Disney +animated: disney movies
 Bollywood: hindi movies
 Classic movies: old movies, classic films`,
   television: `
-TV +movies: television, tv shows, ~shows, ~series, tv series, web series, watching shows, watch shows, watching series, netflix, hulu, hbo, disney plus, binge watching, binging, channel surfing, bingeing, tv dramas, ~dramas, ~entertainment, telly, breaking bad, stranger things, greys anatomy, gilmore girls, gossip girl, outer banks, bridgerton, squid game, ~succession
+TV +movies: television, tv shows, ~shows, ~series, tv series, web series, watching shows, watch shows, watching series, netflix, hulu, hbo, disney plus, binge watching, binging, channel surfing, bingeing, tv dramas, watching dramas, watch dramas, ~entertainment, telly, breaking bad, stranger things, greys anatomy, gilmore girls, gossip girl, outer banks, bridgerton, squid game, ~succession
 Reality TV: reality shows, reality television, the bachelor, the bachelorette, love island, ~survivor, real housewives, kardashians, love is blind, dancing with the stars, drag race, trash tv
 Sitcoms +comedy: the office, parks and rec, new girl, seinfeld, modern family, brooklyn 99, how i met your mother, watching friends
 K-dramas +asian-pop: korean dramas, asian dramas, cdramas, chinese dramas
 Cooking shows +cooking: baking shows, food network, bake off, masterchef
-True crime +audio: crime shows, crime documentaries, true crime podcasts, criminal minds
+True crime +audio: crime shows, crime documentaries, true crime podcasts, true crime pods, criminal minds
 Game shows +puzzles: jeopardy
 ~Comedy +comedy: comedy movies, snl, ~humor, ~jokes`,
   animated: `
@@ -186,14 +186,13 @@ Memes +comedy
 Livestreaming +video-games: twitch, ~streaming, streamers, vtubers
 Pop culture +television: celebrities, celebrity gossip`,
   audio: `
-Podcasts +listening: podcasting
+Podcasts +listening: podcasting, ~pods
 ~Radio +listening: npr, college radio`,
 };
 
 export const games: Shelf = {
   'video-games': `
-Gaming +tabletop: video games, video gaming, gamer, ~games, playing games, play games, computer games, multiplayer games, racing games, car racing games, pc games, online games, mobile games, console games, indie games, xbox, playstation, ps4, ps5, ~steam, gta, grand theft auto, red dead, roblox, genshin, genshin impact, among us, clash royale, clash of clans
-Esports: competitive gaming
+Gaming +tabletop: video games, video gaming, esports, gamer, ~games, playing games, play games, computer games, multiplayer games, racing games, car racing games, pc games, online games, mobile games, console games, indie games, xbox, playstation, ps4, ps5, ~steam, gta, grand theft auto, red dead, roblox, genshin, genshin impact, among us, clash royale, clash of clans
 Minecraft: terraria
 Fortnite
 Call of Duty: ~cod, warzone
@@ -217,17 +216,20 @@ Board games +cards: board gaming, ~board, tabletop games, tabletop gaming, ~tabl
 Dungeons & Dragons +fandoms: d&d, dnd, dungeons n dragons, ttrpg, tabletop rpg, pathfinder, dungeon master
 Warhammer: warhammer 40k, wargaming
 Chess +puzzles
-Checkers: backgammon
+Checkers
+Backgammon
+Bingo
 Mahjong
 Dominoes
 Foosball +precision-sports: table football, table soccer
 Air hockey +precision-sports
-LARP: larping, renaissance fairs, ren faire`,
+LARP: larping
+Renaissance fairs +fandoms: ren faire`,
   cards: `
 Card games +tabletop: ~cards, playing cards, play cards, uno, euchre, ~spades, rummy, solitaire, cribbage, ~bridge
 Poker: texas holdem
 Casino games: blackjack, casino, gambling
-Magic the Gathering +tabletop: mtg
+Magic the Gathering +tabletop: mtg, magic:the gathering
 Trading cards +collecting: trading card games, tcg, yugioh, pokemon cards, baseball cards, sports cards`,
   puzzles: `
 Puzzles +tabletop: jigsaw, jigsaw puzzles, puzzling, solving puzzles, puzzle games, brain teasers, riddles

@@ -3,15 +3,14 @@ import type { Shelf } from './shelf';
 export const food: Shelf = {
   cooking: `
 Cooking +eating: cook, chef, culinary, culinary arts, cookery, recipes, making food, make food, making dinner, cooking food, meal prep, meal prepping, cookbooks
-Baking +sweets: bake, baking cookies, baking cakes, bake cookies, making desserts, making cookies
-Bread making: sourdough, baking bread, making bread, bread baking, ~bread
+Baking +sweets: bake, sourdough, making bread, bread making, ~bread, baking cookies, baking cakes, bake cookies, making desserts, making cookies
 Cake decorating +sweets: decorating cakes, cookie decorating
 Preserving: canning, pickling, fermenting
 Barbecue +eating: bbq, barbeque, grilling, grill, smoking meat, cookouts
 Hosting +friends: dinner parties, charcuterie, ~entertaining
 Vegetarian food +eating: vegetarian, vegan, vegan food, veganism, plant based`,
   eating: `
-Food +cooking +sweets: eating, eat, foodie, snacks, snacking, trying new foods, cuisine, street food
+Food +cooking +sweets: eating, eat, foodie, snacks, snacking, trying new foods, food runs, cuisine, street food
 Restaurants: eating out, eat out, dining out, ~dining, out to eat, going out to eat, go out to eat, out to dinner, out for dinner, food trucks, food spots, places to eat
 Brunch: breakfast
 Pizza
@@ -45,13 +44,13 @@ Cocktails: mixology, bartending, mocktails, whiskey`,
 
 export const social: Shelf = {
   friends: `
-Time with friends +going-out +family: friends, hanging out, hang out, hanging with friends, socializing, socialising, socialize, socialise, being social, social activities, social life, friendship, besties, buddies
+Time with friends +going-out +family: friends, hanging out, hang out, hanging with friends, ~mates, socializing, socialising, socialize, socialise, being social, social activities, social life, friendship, besties, buddies
 Meeting people +going-out: meet people, meetups, meeting new people, meet new people, making friends, make friends, making new friends, make new friends, ~people
 Conversation: ~talking, chatting, yapping, talking to people, deep talks, texting
 People watching: watching people
 Greek life +campus: sisterhood, brotherhood`,
   family: `
-Family: family time, ~kids, my kids, my children, ~children, grandkids, grandchildren, siblings, parenting, my wife, my husband, my son, my daughter, nieces, nephews, loved ones
+Family: family time, my sisters, my brothers, my parents, grandparents, ~kids, my kids, my children, ~children, grandkids, grandchildren, siblings, parenting, my wife, my husband, my son, my daughter, nieces, nephews, loved ones
 Time with a partner +friends: my girlfriend, my boyfriend, my partner, my fiance, my fiancee, date nights, ~dating
 Genealogy +history: family history, ancestry`,
   'going-out': `
@@ -102,8 +101,9 @@ Horses: horseback riding, horse riding, riding horses, ride horses, horseback, e
 Rodeo: barrel racing, bull riding
 Aquariums: fishkeeping, fish tanks, aquascaping
 Reptiles: snakes, lizards, geckos, turtles
+Insects: ~bugs, entomology
 Rabbits: bunnies
-Marine life +seaside: marine biology, sharks, whales
+Marine life +seaside: marine biology, marine bio, sharks, whales
 Animal rescue +volunteering: animal shelter, animal welfare, fostering dogs, fostering cats, fostering animals, animal rights
 Veterinary medicine +medicine: pre vet, veterinary`,
 };
@@ -127,6 +127,7 @@ Geography +history: ~maps, geoguessr
 ~Japanese +asian-pop: learning japanese, ~japan, japanese culture
 ~Korean +asian-pop: learning korean, ~korea, korean culture
 ~Chinese: mandarin, learning chinese
+~Portuguese: learning portuguese
 ~Arabic: learning arabic
 ~English +books: learning english
 Sign language: asl, american sign language`,
@@ -134,7 +135,7 @@ Sign language: asl, american sign language`,
 Cars: automotive, automobiles, sports cars, car meets, car shows, working on cars, fixing cars, jdm, ~trucks, ~mechanics
 Driving +trips: ~drive, long drives, night drives, driving around
 Motorcycles: motorbikes, motorcycling, riding motorcycles, motorcycle riding, harleys
-Off-roading +trails: off road, atv, four wheeling, jeeps, mudding, overlanding
+Off-roading +trails: off road, atv, four wheeling, four wheelers, jeeps, mudding, overlanding
 Dirt biking: dirt bikes, motocross
 Go-karting: go karts, karting
 Aviation +engineering: ~flying, planes, airplanes, ~pilot, plane spotting

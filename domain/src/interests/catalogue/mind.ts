@@ -76,10 +76,10 @@ Drones +filmmaking: flying drones, rc cars, rc planes`,
 Engineering +making +science
 Robotics +software: robots
 Electronics +gadgets: arduino, raspberry pi, circuits, soldering, ham radio
-Rocketry: model rockets, aerospace`,
+Rocketry: model rockets, ~rockets, aerospace`,
   making: `
 3D printing +engineering: 3d printer
-Woodworking +crafts: woodwork, carpentry, wood carving, whittling, building furniture, making furniture
+Woodworking +crafts: woodwork, woodturning, carpentry, wood carving, whittling, building furniture, making furniture
 Metalworking: welding, blacksmithing, machining
 Tinkering +engineering: building things, building stuff, build things, inventing`,
 };
