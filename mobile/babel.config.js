@@ -1,5 +1,7 @@
+const mappings = require.resolve('./scripts/paper-mappings');
+
 module.exports = {
   presets: ['babel-preset-expo'],
   // Bundles only the Paper components that are imported.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: { production: { plugins: [['react-native-paper/babel', { mappings }]] } },
 };

@@ -17,19 +17,17 @@ import { Stack, STACK_OPTIONS, stackScreens } from './stack';
 
 const APP_NAME = 'Chapter Recruitment';
 
-const links = createLinks(registry);
+const links = createLinks(registry, basePath);
 
 function linkingFor(phase: Phase): LinkingOptions<ParamListBase> {
   return {
     prefixes: linkPrefixes(),
     getStateFromPath(address) {
-      const place = links.placeAt(
-        address.startsWith(basePath) ? address.slice(basePath.length) : address,
-      );
+      const place = links.placeAt(address);
       if (links.isAhead(phase, place)) holdLink(place);
       return links.stateOf(phase, place);
     },
-    getPathFromState: (state) => basePath + links.pathOf(state),
+    getPathFromState: links.pathOf,
     // With no action, a link that arrives later replaces the state just as the first one does.
     getActionFromState: () => undefined,
   };

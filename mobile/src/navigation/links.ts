@@ -31,13 +31,14 @@ export const tabRouteName = (tab: Tab) => `${tab}Tab`;
 export const existsIn = (phase: Phase, { phases = ['member'] }: Route) => phases.includes(phase);
 
 /** Converts between paths, places and navigation state. A path doesn't depend on the open tab. */
-export function createLinks(routes: ReadonlyMap<string, Route>) {
+export function createLinks(routes: ReadonlyMap<string, Route>, basePath: string) {
   const config = {
     screens: Object.fromEntries([...routes].map(([name, { path }]) => [name, path])),
   };
 
   function placeAt(path: string): Place {
-    const route = getStateFromPath(path, config)?.routes[0];
+    const within = path.startsWith(basePath) ? path.slice(basePath.length) : path;
+    const route = getStateFromPath(within, config)?.routes[0];
     if (!route || route.name === 'NotFound') return { name: 'NotFound', path };
     // A key repeated in the query is parsed as a list, which no screen expects.
     const params = Object.entries(route.params ?? {}).filter(([, v]) => typeof v === 'string');
@@ -51,7 +52,7 @@ export function createLinks(routes: ReadonlyMap<string, Route>) {
     const screen = [...routes.keys()].find((known) => name === known || name === `${known}Tab`);
     const given = Object.entries(params).filter(([, value]) => value !== undefined);
     const route = { name: screen ?? FIRST_SCREEN.member, params: Object.fromEntries(given) };
-    return getPathFromState({ routes: [route] }, config);
+    return basePath + getPathFromState({ routes: [route] }, config);
   }
 
   function isOpen(phase: Phase, place: Place): boolean {
