@@ -8,6 +8,7 @@ export type Environment = Record<string, string | undefined>;
 export interface Settings {
   port: number;
   host: string;
+  dataDir: string;
   database: DatabaseLocation;
   /** The address that people reach the server at, without a trailing slash. */
   publicUrl?: string;
@@ -56,6 +57,7 @@ export function readSettings(environment: Environment): Settings {
   return {
     port: PORT,
     host: HOST,
+    dataDir: resolve(DATA_DIR),
     database: DATABASE_URL
       ? { kind: 'postgres', url: DATABASE_URL }
       : { kind: 'sqlite', file: resolve(DATA_DIR, 'chapter.db') },

@@ -2,16 +2,17 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
-const onPath = (process.env.PATH ?? '')
-  .split(delimiter)
-  .flatMap((folder) => NAMES.map((name) => join(folder, name)))
-  .find(existsSync);
+/** The program that CHROMIUM names, or else an installed Chromium or Chrome. */
+export function findChromium() {
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => NAMES.map((name) => join(folder, name)));
+  return process.env.CHROMIUM ?? [...onPath, MAC_CHROME].find(existsSync);
+}
 
-/** Uses CHROMIUM, or the Chromium on PATH, or else an installed Chrome. */
-const executablePath = process.env.CHROMIUM ?? onPath;
-
-export const LAUNCH = executablePath ? { executablePath } : { channel: 'chrome' };
+export const LAUNCH = { executablePath: findChromium() };
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },

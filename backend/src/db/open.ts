@@ -19,6 +19,14 @@ export async function openDatabase(location: DatabaseLocation): Promise<Db> {
   }
 }
 
+export async function withDatabase<Result>(
+  location: DatabaseLocation,
+  use: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const db = await openDatabase(location);
+  return use(db).finally(() => db.destroy());
+}
+
 /** Runs reads that must agree with one another. */
 export const inSnapshot = <Result>(
   db: Db,

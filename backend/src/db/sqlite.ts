@@ -1,9 +1,19 @@
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-/** `file` may be ":memory:". */
+export const IN_MEMORY = ':memory:';
+
+/** SQLite would make the file readable by every account on the machine. */
+function createPrivately(file: string): void {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  closeSync(openSync(file, 'a', 0o600));
+}
+
 export function sqliteDialect(file: string): SqliteDialect {
+  if (file !== IN_MEMORY && !existsSync(file)) createPrivately(file);
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');

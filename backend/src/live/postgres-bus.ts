@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { localBus, type Bus, type Signal } from './bus';
 
+/** Every serving process holds one connection under this name. */
+export const LISTENER_NAME = 'chapter-recruitment server';
+
 const CHANNEL = 'chapter_moved';
 const RECONNECT_MS = 1000;
 
@@ -17,7 +20,7 @@ export async function postgresBus(url: string): Promise<Bus> {
   const ignore = () => undefined;
 
   async function listen(): Promise<void> {
-    client = new pg.Client({ connectionString: url });
+    client = new pg.Client({ connectionString: url, application_name: LISTENER_NAME });
     client.on('error', ignore).once('end', () => {
       if (!closed) retry = setTimeout(() => listen().catch(ignore), RECONNECT_MS).unref();
     });
