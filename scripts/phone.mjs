@@ -16,6 +16,10 @@ backend.once('exit', (status) => process.exit(status ?? 1));
 process.once('exit', () => backend.kill());
 
 backend.once('message', ({ origin }) => {
-  run('npm start -w mobile', { EXPO_PUBLIC_API_URL: origin, EXPO_NO_TELEMETRY: '1' });
+  run('npm start -w mobile', {
+    EXPO_PUBLIC_API_URL: origin,
+    ALLOW_PLAIN_HTTP: '1',
+    EXPO_NO_TELEMETRY: '1',
+  });
   process.exit();
 });

@@ -6,7 +6,8 @@ const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.gz|\.br)?$/;
 
 /** Serves the app's web build. Every screen's URL gets the same page. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
-  app.get('/', (_request, reply) => reply.redirect(`${PREFIX}/`));
+  for (const path of ['/', PREFIX])
+    app.get(path, (_request, reply) => reply.redirect(`${PREFIX}/`));
   await app.register(
     async (web) => {
       await web.register(fastifyStatic, {
