@@ -3,23 +3,28 @@ import * as fields from '../pnms/fields';
 import type { Pnm } from '../pnms/schema';
 import type { ValueField } from './targets';
 
-const PLACEHOLDER = /^(?:n\/?a|n\.a\.|none|null|nan|unknown|tb[ad]|no|#n\/a|[-–—_.?]+)$/i;
+const PLACEHOLDER = /^(?:n\/?a|n\.a\.|none|null|nan|unknown|tb[ad]|no|#(?:n\/a|name\?|[a-z/0]+!)|[-–—_.?]+)$/i;
 const SHORTENED_NUMBER = /^\d(?:[.,]\d+)?e\+?\d+$/i;
 
-/** What people type to say that a cell is empty. */
+/** What people type to say that a cell is empty, or the error that a formula left there. */
 export const isPlaceholder = (cell: string): boolean => PLACEHOLDER.test(cell);
 
-/** Undoes number formatting: "2030.0", "2,030.00", or the apostrophe that marks a cell as text. */
+/** Undoes number formatting, as in "2030.0" and "2,030.00". */
 const plainDigits = (cell: string) =>
   cell
     .replace(/^(\d+|\d{1,3}(?:,\d{3})+)[.,]00?$/, '$1')
     .replace(/^\d{1,3}(?:,\d{3})+$/, (grouped) => grouped.replace(/,/g, ''));
 
+const withoutExponent = (cell: string) =>
+  /^\d\.\d+e\+0[0-2]$/i.test(cell) ? String(Number(cell)) : cell;
+
+const asciiDigits = (cell: string) => cell.replace(/[０-９．]/g, (wide) => wide.normalize('NFKC'));
+
 const TERM = /^(?:class of|c\/o|spring|summer|fall|autumn|winter|may|june?|aug\w*|dec\w*)\.?,? ?/i;
 const DATE = /^(?:(\d{4})-\d\d-\d\d\b.*|(?:\d\d?\/){1,2}(\d{4}))$/;
 
 const UNWRAP: Partial<Record<ValueField, (cell: string) => string>> = {
-  pnmNumber: plainDigits,
+  pnmNumber: (cell) => plainDigits(withoutExponent(cell)),
   email: (cell) => cell.replace(/^mailto:/i, '').replace(/^[^<]*<([^<>]+)>$/, '$1'),
   phone: (cell) => plainDigits(cell.replace(/^(?:'|tel:)/i, '')),
   gradYear: (cell) =>
@@ -27,14 +32,14 @@ const UNWRAP: Partial<Record<ValueField, (cell: string) => string>> = {
       .replace(TERM, '')
       .replace(DATE, '$1$2')
       .replace(/^(\d)[ .’'](\d{3})$/, '$1$2'),
-  gpa: (cell) => cell.replace(/ ?(?:\/|out of) ?4(?:[.,]0+)?$/i, ''),
+  gpa: (cell) => withoutExponent(cell).replace(/ ?(?:\/|out of) ?4(?:[.,]0+)?$/i, ''),
 };
 
 export type CellReading<Field extends ValueField> = { value: Pnm[Field] } | { problem: string };
 
 /** Reads a cell by the rules of the PNM form, once a spreadsheet's decoration is off. */
 export function readCell<Field extends ValueField>(field: Field, cell: string): CellReading<Field> {
-  const typed = isPlaceholder(cell) ? '' : tidyLine(cell);
+  const typed = isPlaceholder(cell) ? '' : asciiDigits(tidyLine(cell));
   // Its digits could pass for a real number, but the last of them are gone.
   if (field === 'phone' && SHORTENED_NUMBER.test(typed)) {
     return { problem: 'The spreadsheet rounded this number. Format its column as text' };

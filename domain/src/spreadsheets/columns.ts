@@ -5,6 +5,7 @@ import { isAboutSomethingElse, isBlankHeader, isStateHeader, meaningsOf } from '
 import { looksLike, mostly } from './shapes';
 import { valuesIn, type Table } from './table';
 import { isRepeatable, type Target } from './targets';
+import { isWholeLine } from './typed-lines';
 
 interface Claim {
   column: number;
@@ -44,6 +45,10 @@ function settleNames(mapping: Target[], sample: Table): void {
   else mapping[full] = first < 0 ? 'firstName' : 'lastName';
 }
 
+/** A lone column with no header, or with more than names under "Name", is read as typed lines. */
+const isFreeText = (header: string, cells: string[]) =>
+  cells.some(isWholeLine) || (header === '' && guessTarget(cells) === null);
+
 /** What each column holds. `headers` has an entry for each, empty where there is no header. */
 export function recogniseColumns(
   headers: readonly string[],
@@ -52,6 +57,9 @@ export function recogniseColumns(
 ): Target[] {
   const exported = exportMapping(headers);
   if (exported) return exported;
+
+  const [onlyHeader] = headers.length === 1 ? headers : [];
+  if (onlyHeader !== undefined && isFreeText(onlyHeader, valuesIn(sample, 0))) return ['line'];
 
   const mapping = headers.map((): Target => 'detail');
   const stageKeys = new Set(stages.map(fold));

@@ -1,4 +1,6 @@
-import { splitName, type Name } from '../capture/names';
+import { readLine } from '../capture/line';
+import { TEXT_FIELDS } from '../capture/reading';
+import { isSecondGivenName, splitName, type Name } from '../capture/names';
 import type { Chapter } from '../chapters/schema';
 import { tidyLine, tidyText } from '../common/fields';
 import { fold } from '../common/fold';
@@ -46,7 +48,8 @@ function readName(cell: (target: Target) => string, isExport: boolean): Name {
   const [first, last] = [part('firstName'), part('lastName')];
   if (first && last) return nameFrom(first, last);
   // Someone who typed their whole name into one box of two.
-  const whole = part('fullName') || (/[ ,]/.test(first) ? first : '');
+  const isWhole = /[ ,]/.test(first) && !isSecondGivenName(first.split(' ').at(-1) ?? '');
+  const whole = part('fullName') || (isWhole ? first : '');
   return whole ? splitName(whole.slice(0, LONGEST_LABEL)) : { firstName: first, lastName: last };
 }
 
@@ -69,18 +72,20 @@ function setAside(entry: Entry, target: Target, typed: string, problem: string):
 }
 
 /** Reads a row. A value that its field refuses becomes a detail, so nothing typed is lost. */
-export function readEntry({ cells }: TableRow, layout: Layout, chapter: Chapter): Entry {
+export function readEntry({ cells }: TableRow, layout: Layout, chapter: Chapter, now: string): Entry {
   const filled = cells.flatMap((text, column) => (text ? { text, column } : []));
   const byTarget = groupBy(filled, ({ column }) => layout.mapping[column]);
   const textsOf = (target: Target) => (byTarget.get(target) ?? []).map(({ text }) => text);
+  const [line] = textsOf('line').map((text) => readLine(text, { now, merges: chapter.interestMerges }));
+  const inLine = new Map<Target, string>(line && TEXT_FIELDS.map((field) => [field, line[field]]));
   const cell = (target: Target) =>
     textsOf(target)
       .filter((text, at) => at === 0 || !isPlaceholder(text))
-      .join(', ');
+      .join(', ') || (inLine.get(target) ?? '');
 
   const entry: Entry = {
     ...readName(cell, layout.isExport),
-    interests: [],
+    interests: line?.interests ?? [],
     tags: [],
     details: [],
     notes: [],
@@ -114,6 +119,7 @@ export function readEntry({ cells }: TableRow, layout: Layout, chapter: Chapter)
     if (!entry.stage) setAside(entry, 'stage', typed, 'The chapter has no such stage');
   }
 
+  for (const { label, value } of line?.details ?? []) keepDetail(entry, label, value);
   for (const { text, column } of byTarget.get('detail') ?? []) {
     keepDetail(entry, layout.headers[column] || `Column ${columnLetter(column)}`, text);
   }

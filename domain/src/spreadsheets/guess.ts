@@ -1,5 +1,8 @@
+import { majorsByForm } from '../capture/majors';
 import { fold } from '../common/fold';
 import { givenNamesFor } from '../duplicates/nicknames';
+import { knownInterest } from '../interests/reader';
+import { wordsOf } from '../search/words';
 import { isClassStanding, isNameLike, looksLike, mostly } from './shapes';
 import { valuesIn, type Table } from './table';
 import type { Target } from './targets';
@@ -8,6 +11,10 @@ const isPlace = (cell: string) => /^[\p{L} .'’-]+, ?(?:[A-Z]{2}|D\.C\.)$/u.tes
 const isDecimal = (cell: string) => /^\d[.,]\d/.test(cell);
 const isFullYear = (cell: string) => /^(?:\D*20[1-4]\d(?:\.0+)?|['‘’]\d\d)$/.test(cell);
 const hasSeveralWords = (cell: string) => /[\s,]/.test(cell);
+
+const isMajor = (cell: string) => majorsByForm().has(wordsOf(cell.slice(0, 100)).join(' '));
+const isInterests = (cell: string) =>
+  mostly(cell.slice(0, 200).split(/[,;/&\n]/), (item) => knownInterest(item) !== null);
 
 const allDiffer = (cells: string[]) => new Set(cells).size > cells.length * 0.8;
 
@@ -19,6 +26,9 @@ export function guessTarget(cells: string[]): Target | null {
   if (looksLike('gpa', cells) && cells.some(isDecimal)) return 'gpa';
   if (looksLike('pnmNumber', cells) && allDiffer(cells)) return 'pnmNumber';
   if (mostly(cells, isPlace)) return 'hometown';
+  // A lone "Art" or "Hunter" is more likely a name.
+  if (cells.length > 1 && mostly(cells, isMajor)) return 'major';
+  if (cells.length > 1 && mostly(cells, isInterests)) return 'interests';
   return null;
 }
 

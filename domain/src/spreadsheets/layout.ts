@@ -19,6 +19,7 @@ import {
   type Table,
   type TableRow,
 } from './table';
+import { isWholeLine } from './typed-lines';
 import { identifiesPeople, isRepeatable, TARGET_LABELS, type Target } from './targets';
 
 /** Where the people are in a table, and what each column says about them. */
@@ -34,13 +35,17 @@ export interface Layout {
 }
 
 const HEADING_WORD =
-  /\b(?:pnms?|rush|recruitment|rosters?|lists?|sheet|report|export(?:ed)?|updated|generated|spring|fall|group|party|round|day|chapter|page|sep|\d+)\b/g;
+  /\b(?:pnm|rush|lists?|sheet|updated|spring|fall|group|party|round|chapter|\d+)\b/g;
+
+const NO_SURNAME = /\b(?:pnms|recruitment|rosters?|report|export(?:ed)?|generated)\b/;
 
 /** A lone cell like "Spring 2027" or "Group 2". One such word could be a surname. */
 export function isHeading({ cells }: TableRow): boolean {
   const [text, ...others] = cells.filter(Boolean);
   if (text === undefined || others.length > 0 || /@|\d{3}\D{0,2}\d{4}/.test(text)) return false;
-  return /^(?:sep=|# \D)/.test(text) || (fold(text).match(HEADING_WORD)?.length ?? 0) > 1;
+  const words = fold(text.slice(0, 200));
+  const cues = words.match(HEADING_WORD) ?? [];
+  return /^(?:sep=|# \D|```)/.test(words) || NO_SURNAME.test(words) || (cues.length > 1 && /\D/.test(cues.join('')) && !isWholeLine(words.replace(HEADING_WORD, '')));
 }
 
 const isWords = (cell: string) => cell !== '' && !/[\d@]/.test(cell) && !isPlaceholder(cell);
@@ -59,7 +64,7 @@ function headerScore(row: TableRow, below: Table): number {
   // Words above emails, phones or numbers are a header in any language.
   const misfits = cells.filter((cell, column) => {
     const target = isWords(cell) ? guessTarget(valuesIn(below, column)) : null;
-    return target !== null && target !== 'hometown';
+    return target !== null && !['hometown', 'major', 'interests'].includes(target);
   });
   return named.reduce((sum: number, score) => sum + score, misfits.length);
 }

@@ -23,7 +23,7 @@ export interface ImportContext {
 export interface ImportPlan {
   rows: RowReport[];
   /** Everyone that a row is about. `before` is null for the new, and is `pnm` for the unchanged. */
-  people: Pick<Known, 'pnm' | 'before'>[];
+  people: Known[];
 }
 
 /** Why a row is part of the sheet's furniture and not a person. */
@@ -33,7 +33,7 @@ function furniture(row: TableRow, { headers, headerRow, isExport }: Layout): str
   if (headerRow !== null && row.cells.every(repeats)) return 'Repeats the header';
   const isTotal = /^(?:grand |sub)?totals?\b/i.test(row.cells.find(Boolean) ?? '');
   if (isTotal && !row.cells.some(isContact)) return 'A total, not a person';
-  return headers.length > 1 && isHeading(row) ? 'A heading, not a person' : null;
+  return isHeading(row) ? 'A heading, not a person' : null;
 }
 
 /** Why a row can't become a new PNM. */
@@ -41,6 +41,7 @@ function nameProblem({ firstName, lastName, pnmNumber }: Entry): string | null {
   if (!firstName && !lastName) {
     return pnmNumber ? `No name, and no PNM has the number ${pnmNumber}` : 'No name or PNM number';
   }
+  if (!firstName) return 'Needs a first name';
   if (!lastName) return 'Needs a last name; an initial will do';
   const error =
     fields.firstName.safeParse(firstName).error ?? fields.lastName.safeParse(lastName).error;
@@ -119,7 +120,7 @@ export function planImport(
     };
     if (skipped.reason) return skipped;
 
-    const entry = readEntry(row, layout, chapter);
+    const entry = readEntry(row, layout, chapter, now);
     const problem = nameProblem(entry);
     // A name that no profile could hold must not be offered as a new name for one.
     if (problem && nameKey(entry)) return { ...skipped, reason: problem };

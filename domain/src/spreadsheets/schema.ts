@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { line } from '../common/fields';
+import { tidyLine } from '../common/fields';
 import { collection, EXECS } from '../sync/collection';
 import { MAX_COLUMNS, MAX_ROWS } from './table';
 import { TARGETS } from './targets';
@@ -60,9 +60,8 @@ export const importOptions = z
   .partial();
 export type ImportOptions = z.infer<typeof importOptions>;
 
-export const importedFileName = line('The file name', 1000).transform(
-  (name) => name.slice(0, 120) || 'Spreadsheet',
-);
+export const importedFileName = (name: string): string =>
+  tidyLine(name).slice(0, 120) || 'Spreadsheet';
 
 const conflict = z.object({
   field: z.string(),
@@ -130,3 +129,8 @@ export type UndoReport = z.infer<typeof undoReport>;
 
 export const exportFormat = z.enum(['csv', 'xlsx'], 'format must be csv or xlsx');
 export type ExportFormat = z.infer<typeof exportFormat>;
+
+export const MEDIA_TYPES: Record<ExportFormat, string> = {
+  csv: 'text/csv; charset=utf-8',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};

@@ -1,8 +1,11 @@
 import { isPlaceholder, readCell } from './cells';
 import type { Target, ValueField } from './targets';
 
-const reads = (field: ValueField) => (cell: string) => 'value' in readCell(field, cell);
-const [readsAsPhone, readsAsYear] = [reads('phone'), reads('gradYear')];
+const reads = (field: ValueField) => (cell: string) => {
+  const reading = readCell(field, cell);
+  return 'value' in reading && reading.value !== null;
+};
+const [readsAsEmail, readsAsPhone, readsAsYear] = [reads('email'), reads('phone'), reads('gradYear')];
 
 const isText = (cell: string) => /\p{L}/u.test(cell) && !/^(?:yes|y|n|x|true|false)$/i.test(cell);
 
@@ -18,9 +21,9 @@ export const isNameLike = (cell: string): boolean =>
 
 /** What the cells of a column look like when it holds each field. Any other field is text. */
 const SHAPES: Partial<Record<Target, (cell: string) => boolean>> = {
-  email: reads('email'),
+  email: (cell) => cell.includes('@') && readsAsEmail(cell),
   // Dates and times have as many digits as a phone number.
-  phone: (cell) => !/^\d{4}-\d\d-|[:/]\d/.test(cell) && readsAsPhone(cell),
+  phone: (cell) => /\d{3}/.test(cell) && !/^\d{4}-\d\d-|[:/]\d/.test(cell) && readsAsPhone(cell),
   gradYear: (cell) => /\d{4}|\d.\d{3}|['‘’]\d\d|^[23]\d$/.test(cell) && readsAsYear(cell),
   gpa: (cell) => /^[0-5](?:[.,]\d+)?(?: ?\/ ?4.*)?$/.test(cell),
   pnmNumber: (cell) => /^#? ?[a-z]{0,3}-?\d{1,7}(?:[.,]0+)?$/i.test(cell),
