@@ -3,7 +3,8 @@ import * as fields from '../pnms/fields';
 import type { Pnm } from '../pnms/schema';
 import type { ValueField } from './targets';
 
-const PLACEHOLDER = /^(?:n\/?a|n\.a\.|none|null|nan|unknown|tb[ad]|no|#(?:n\/a|name\?|[a-z/0]+!)|[-–—_.?]+)$/i;
+const PLACEHOLDER =
+  /^(?:n\/?a|n\.a\.|none|null|nan|unknown|tb[ad]|no|#(?:n\/a|name\?|[a-z/0]+!)|[-–—_.?]+)$/i;
 const SHORTENED_NUMBER = /^\d(?:[.,]\d+)?e\+?\d+$/i;
 
 /** What people type to say that a cell is empty, or the error that a formula left there. */

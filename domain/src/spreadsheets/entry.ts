@@ -72,16 +72,24 @@ function setAside(entry: Entry, target: Target, typed: string, problem: string):
 }
 
 /** Reads a row. A value that its field refuses becomes a detail, so nothing typed is lost. */
-export function readEntry({ cells }: TableRow, layout: Layout, chapter: Chapter, now: string): Entry {
+export function readEntry(
+  { cells }: TableRow,
+  layout: Layout,
+  chapter: Chapter,
+  now: string,
+): Entry {
   const filled = cells.flatMap((text, column) => (text ? { text, column } : []));
   const byTarget = groupBy(filled, ({ column }) => layout.mapping[column]);
   const textsOf = (target: Target) => (byTarget.get(target) ?? []).map(({ text }) => text);
-  const [line] = textsOf('line').map((text) => readLine(text, { now, merges: chapter.interestMerges }));
+  const [line] = textsOf('line').map((text) =>
+    readLine(text, { now, merges: chapter.interestMerges }),
+  );
   const inLine = new Map<Target, string>(line && TEXT_FIELDS.map((field) => [field, line[field]]));
   const cell = (target: Target) =>
     textsOf(target)
       .filter((text, at) => at === 0 || !isPlaceholder(text))
-      .join(', ') || (inLine.get(target) ?? '');
+      .join(', ') ||
+    (inLine.get(target) ?? '');
 
   const entry: Entry = {
     ...readName(cell, layout.isExport),

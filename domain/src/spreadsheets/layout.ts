@@ -45,7 +45,11 @@ export function isHeading({ cells }: TableRow): boolean {
   if (text === undefined || others.length > 0 || /@|\d{3}\D{0,2}\d{4}/.test(text)) return false;
   const words = fold(text.slice(0, 200));
   const cues = words.match(HEADING_WORD) ?? [];
-  return /^(?:sep=|# \D|```)/.test(words) || NO_SURNAME.test(words) || (cues.length > 1 && /\D/.test(cues.join('')) && !isWholeLine(words.replace(HEADING_WORD, '')));
+  return (
+    /^(?:sep=|# \D|```)/.test(words) ||
+    NO_SURNAME.test(words) ||
+    (cues.length > 1 && /\D/.test(cues.join('')) && !isWholeLine(words.replace(HEADING_WORD, '')))
+  );
 }
 
 const isWords = (cell: string) => cell !== '' && !/[\d@]/.test(cell) && !isPlaceholder(cell);

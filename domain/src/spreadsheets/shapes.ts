@@ -5,7 +5,11 @@ const reads = (field: ValueField) => (cell: string) => {
   const reading = readCell(field, cell);
   return 'value' in reading && reading.value !== null;
 };
-const [readsAsEmail, readsAsPhone, readsAsYear] = [reads('email'), reads('phone'), reads('gradYear')];
+const [readsAsEmail, readsAsPhone, readsAsYear] = [
+  reads('email'),
+  reads('phone'),
+  reads('gradYear'),
+];
 
 const isText = (cell: string) => /\p{L}/u.test(cell) && !/^(?:yes|y|n|x|true|false)$/i.test(cell);
 

@@ -1,12 +1,12 @@
 import type { Pnm } from '../pnms/schema';
 import { IMPORTED_FIELDS } from './fill';
 
-/** The values that an import overwrote, with the time of the edit before it. */
+/** The values that an import overwrote. */
 export const overwritten = (before: Pnm, after: Pnm): Partial<Pnm> =>
   Object.fromEntries(
-    [...IMPORTED_FIELDS, 'updatedAt' as const]
-      .filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]))
-      .map((field) => [field, before[field]]),
+    IMPORTED_FIELDS.filter(
+      (field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]),
+    ).map((field) => [field, before[field]]),
   );
 
 /**

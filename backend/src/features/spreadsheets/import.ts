@@ -15,7 +15,13 @@ async function replayedRows(store: Reader, importId: string, replanned: RowRepor
   const lines = new Map(replanned.map((line) => [line.row, line]));
   return (await importedRows(store, importId)).map(({ row, outcome, pnmId }): RowReport => {
     const line = lines.get(row);
-    const bare = { name: line?.name ?? '', reason: null, notes: line?.notes ?? [], conflicts: [], question: null };
+    const bare = {
+      name: line?.name ?? '',
+      reason: null,
+      notes: line?.notes ?? [],
+      conflicts: [],
+      question: null,
+    };
     return { ...(line?.outcome === outcome ? line : bare), row, outcome, pnmId };
   });
 }
@@ -70,7 +76,14 @@ export async function importSpreadsheet(
         planned.people.flatMap(({ pnm, before }) => (pnm === before ? [] : pnm)),
       );
       await tx.save('imports', [
-        { id, fileName, byMemberId: actor.id, at: tx.now, undoneAt: null, ...countOutcomes(applied) },
+        {
+          id,
+          fileName,
+          byMemberId: actor.id,
+          at: tx.now,
+          undoneAt: null,
+          ...countOutcomes(applied),
+        },
       ]);
       await recordRows(tx, id, planned);
       return id;

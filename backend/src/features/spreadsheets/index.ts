@@ -1,3 +1,51 @@
+import { fullName } from '@chapter/domain/pnms/schema';
+import {
+  expectImported,
+  exportAllPnms,
+  exportChosenPnms,
+  importPnms,
+  listImports,
+  undoImport,
+} from '@chapter/domain/spreadsheets/endpoints';
+import multipart from '@fastify/multipart';
+import { theRow } from '../../http/handlers';
+import { editedEvent } from '../events/queries';
 import type { Feature } from '../feature';
+import { sendExport } from './export';
+import { importedRows, reactions } from './history';
+import { importSpreadsheet } from './import';
+import { undo } from './undo';
 
-export const spreadsheets: Feature = {};
+export const spreadsheets: Feature = {
+  reactions,
+
+  async routes(api, { clock }) {
+    await api.app.register(multipart);
+
+    api.task(importPnms, (call) => importSpreadsheet(call, clock));
+
+    api.read(listImports, ({ store }) => store.list('imports', {}, 'at'));
+
+    api.write(undoImport, {
+      apply: ({ tx, params }) => undo(tx, params.id),
+      async answer(store, { keptIds, ...counts }) {
+        const kept = await store.list('pnms', { id: keptIds }, 'lastName');
+        return { ...counts, kept: kept.map((pnm) => ({ pnmId: pnm.id, name: fullName(pnm) })) };
+      },
+    });
+
+    api.write(expectImported, {
+      async apply({ tx, params, body: { eventId } }) {
+        const rows = await importedRows(tx, (await tx.get('imports', params.id)).id);
+        const addExpectedPnmIds = rows.flatMap(({ pnmId }) => pnmId ?? []);
+        const event = await tx.get('events', eventId);
+        await tx.save('events', [await editedEvent(tx, event, { addExpectedPnmIds })]);
+        return eventId;
+      },
+      answer: theRow('events'),
+    });
+
+    api.task(exportAllPnms, (call) => sendExport(call));
+    api.task(exportChosenPnms, (call) => sendExport(call, call.body.pnmIds));
+  },
+};

@@ -44,7 +44,7 @@ export async function undo(tx: Writer, importId: string) {
     const pnm = byId.get(pnmId);
     if (!pnm) continue;
     if (fingerprintOf(pnm) !== fingerprint) kept.add(pnm.id);
-    else if (overwritten) restored.push({ ...pnm, ...JSON.parse(overwritten) });
+    else if (overwritten) restored.push({ ...pnm, ...JSON.parse(overwritten), updatedAt: tx.now });
     else if (inUse.has(pnm.id)) kept.add(pnm.id);
     else removed.push(pnm.id);
   }

@@ -32,9 +32,11 @@ async function readParts(request: FastifyRequest) {
   let file: { bytes: Buffer; name: string | undefined } | undefined;
   try {
     for await (const part of request.parts({ limits: LIMITS })) {
-      if (part.type === 'field' && part.valueTruncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
+      if (part.type === 'field' && part.valueTruncated)
+        throw new request.server.multipartErrors.RequestFileTooLargeError();
       if (part.type === 'field') fields.set(part.fieldname, part.value);
-      else if (part.fieldname === 'file') file = { bytes: await part.toBuffer(), name: part.filename };
+      else if (part.fieldname === 'file')
+        file = { bytes: await part.toBuffer(), name: part.filename };
       else part.file.resume();
     }
   } catch (error) {
