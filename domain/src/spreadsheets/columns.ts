@@ -1,6 +1,6 @@
 import { fold } from '../common/fold';
 import { exportMapping } from './export';
-import { guessNames, guessTarget } from './guess';
+import { guessNames, guessTarget, isWholeName } from './guess';
 import { isAboutSomethingElse, isBlankHeader, isStateHeader, meaningsOf } from './headers';
 import { looksLike, mostly } from './shapes';
 import { valuesIn, type Table } from './table';
@@ -40,7 +40,7 @@ function claimsOf(column: number, header: string, cells: string[], stages: Set<s
 function settleNames(mapping: Target[], sample: Table): void {
   const [full = -1, first = -1, last = -1] = NAME_TARGETS.map((name) => mapping.indexOf(name));
   if (full < 0 || first >= 0 === last >= 0) return;
-  const isWhole = mostly(valuesIn(sample, full), (cell) => /[\s,]/.test(cell));
+  const isWhole = mostly(valuesIn(sample, full), isWholeName);
   if (isWhole) mapping[Math.max(first, last)] = 'detail';
   else mapping[full] = first < 0 ? 'firstName' : 'lastName';
 }

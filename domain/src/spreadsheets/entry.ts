@@ -1,6 +1,6 @@
 import { readLine } from '../capture/line';
 import { TEXT_FIELDS } from '../capture/reading';
-import { isSecondGivenName, splitName, type Name } from '../capture/names';
+import { splitName, type Name } from '../capture/names';
 import type { Chapter } from '../chapters/schema';
 import { tidyLine, tidyText } from '../common/fields';
 import { fold } from '../common/fold';
@@ -9,6 +9,7 @@ import { readInterests } from '../interests/reader';
 import * as fields from '../pnms/fields';
 import type { Detail, Pnm } from '../pnms/schema';
 import { isPlaceholder, readCell, readTags } from './cells';
+import { isWholeName } from './guess';
 import type { Layout } from './layout';
 import { columnLetter, type TableRow } from './table';
 import { TARGET_LABELS, VALUE_FIELDS, type Target, type ValueField } from './targets';
@@ -48,8 +49,7 @@ function readName(cell: (target: Target) => string, isExport: boolean): Name {
   const [first, last] = [part('firstName'), part('lastName')];
   if (first && last) return nameFrom(first, last);
   // Someone who typed their whole name into one box of two.
-  const isWhole = /[ ,]/.test(first) && !isSecondGivenName(first.split(' ').at(-1) ?? '');
-  const whole = part('fullName') || (isWhole ? first : '');
+  const whole = part('fullName') || (isWholeName(first) ? first : '');
   return whole ? splitName(whole.slice(0, LONGEST_LABEL)) : { firstName: first, lastName: last };
 }
 

@@ -1,4 +1,5 @@
 import { majorsByForm } from '../capture/majors';
+import { isParticle, isSecondGivenName } from '../capture/names';
 import { fold } from '../common/fold';
 import { givenNamesFor } from '../duplicates/nicknames';
 import { knownInterest } from '../interests/reader';
@@ -10,7 +11,13 @@ import type { Target } from './targets';
 const isPlace = (cell: string) => /^[\p{L} .'’-]+, ?(?:[A-Z]{2}|D\.C\.)$/u.test(cell);
 const isDecimal = (cell: string) => /^\d[.,]\d/.test(cell);
 const isFullYear = (cell: string) => /^(?:\D*20[1-4]\d(?:\.0+)?|['‘’]\d\d)$/.test(cell);
-const hasSeveralWords = (cell: string) => /[\s,]/.test(cell);
+
+/** "Ava Stone" or "Stone, Ava", and not "Mary Kate" or "van den Berg". */
+export function isWholeName(cell: string): boolean {
+  const [first = '', ...others] = cell.split(/\s+/);
+  if (cell.includes(',')) return true;
+  return others.length > 0 && !isParticle(first) && !others.every(isSecondGivenName);
+}
 
 const isMajor = (cell: string) => majorsByForm().has(wordsOf(cell.slice(0, 100)).join(' '));
 const isInterests = (cell: string) =>
@@ -32,12 +39,15 @@ export function guessTarget(cells: string[]): Target | null {
   return null;
 }
 
+const isGivenName = (name: string) =>
+  isSecondGivenName(name) || givenNamesFor(name).some((given) => given !== name);
+
 /** How often a column's value starts the row's email address or is a known first name. */
 function firstNameEvidence(sample: Table, column: number): number {
   return sample.filter(({ cells }) => {
     const name = fold(cells[column] ?? '');
     const startsEmail = (cell: string) => cell.includes('@') && fold(cell).startsWith(name);
-    return name !== '' && (givenNamesFor(name).length > 0 || cells.some(startsEmail));
+    return name !== '' && (isGivenName(name) || cells.some(startsEmail));
   }).length;
 }
 
@@ -51,7 +61,7 @@ export function guessNames(sample: Table, free: readonly number[]): Map<number, 
     );
   });
   if (left === undefined) return new Map();
-  if (right === undefined || mostly(valuesIn(sample, left), hasSeveralWords)) {
+  if (right === undefined || mostly(valuesIn(sample, left), isWholeName)) {
     return new Map([[left, 'fullName']]);
   }
   // Some last names are first names too, so one such row doesn't turn the columns round.

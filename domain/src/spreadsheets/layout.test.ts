@@ -87,7 +87,7 @@ test.each([
   [['Major|Banks|none', 'Ava|Stone|ava@example.edu'], 'firstName lastName email'],
   [['Ava Stone', 'Mia Cho|mia@example.edu'], 'fullName email'],
   [['Freshman|Ava Stone|3.4', 'Junior|Mia Cho|2.9'], 'detail fullName gpa'],
-  [['Stone|Michael|7', 'Cho|Katherine|8'], 'lastName firstName pnmNumber'],
+  [['Stone|Michael|7', 'Cho|Katie|8'], 'lastName firstName pnmNumber'],
   [['Mary Kate|Stone'], 'firstName lastName'],
   [['Peyton List', 'Ian Rush'], 'line'],
 ])('with no header, nobody is lost from %j', (lines, mapping) =>

@@ -7,7 +7,6 @@ import { MEDIA_TYPES } from '@chapter/domain/spreadsheets/schema';
 import type { TaskCall } from '../../http/handlers';
 import type { Reader } from '../../store/reader';
 import { requirePnms } from '../pnms/queries';
-import { writeSpreadsheet } from './write-file';
 
 type ExportCall = Pick<TaskCall<typeof exportAllPnms>, 'query' | 'reply' | 'read'>;
 
@@ -27,6 +26,7 @@ export async function sendExport(
     const members = await store.list('members');
     return exportRows(pnms, new Map(members.map(({ id, displayName }) => [id, displayName])));
   });
+  const { writeSpreadsheet } = await import('./write-file');
   const file = await writeSpreadsheet(rows, format);
   reply.type(MEDIA_TYPES[format]);
   reply.header('content-disposition', `attachment; filename="pnms.${format}"`);

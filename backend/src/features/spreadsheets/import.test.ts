@@ -114,7 +114,7 @@ describe('undo', () => {
 
   test("a deleted PNM's earlier values are forgotten", async () => {
     const { chapter, admin, addPnm } = await server.newChapter();
-    const jamie = await addPnm({ phone: '202-555-0199' });
+    const jamie = await addPnm({ phone: '202-555-0199', email: 'jamie@example.edu' });
     const { id } = await importFile(admin, ROSTER, { choices: [{ row: 2, take: ['phone'] }] });
     const stored = async () =>
       JSON.stringify(

@@ -7,7 +7,6 @@ import type { ImportReport, RowReport } from '@chapter/domain/spreadsheets/schem
 import type { TaskCall } from '../../http/handlers';
 import type { Reader } from '../../store/reader';
 import { importedRows, recordRows } from './history';
-import { readSpreadsheet } from './read-file';
 import { readUpload } from './upload';
 
 /** A repeat gets the first call's outcomes. The wording of each row is not stored, so it is rebuilt. */
@@ -31,6 +30,7 @@ export async function importSpreadsheet(
   clock: () => Date,
 ): Promise<ImportReport> {
   const { bytes, fileName, options, clientId } = await readUpload(request);
+  const { readSpreadsheet } = await import('./read-file');
   const { table, sheet, sheets } = await readSpreadsheet(bytes, options.sheet);
   const { pnmStages } = await read((store) => store.chapter());
   const layout = layoutOf(table, pnmStages, options);

@@ -16,11 +16,22 @@ function writeCsv(rows: ExportCell[][]): Buffer {
   return Buffer.from(`${BYTE_ORDER_MARK}${Papa.unparse(guarded, { quotes })}\r\n`);
 }
 
+const asEscape = (character: string) =>
+  `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
+
+/**
+ * XLSX reads "_x0041_" as "A", and the writer doesn't escape it. The writer also keys its strings
+ * on a plain object, so a cell that says "constructor" would corrupt the file.
+ */
+const escaped = (text: string) =>
+  text in Object.prototype
+    ? text.replace(/./, asEscape)
+    : text.replace(/_(?=x[\da-f]{4}_)/gi, asEscape);
+
 function workbookCell(value: ExportCell, isHeader: boolean): Cell {
   if (typeof value !== 'string') return value;
   return {
-    // XLSX reads "_x0041_" as "A" unless its underscore is escaped, which the writer leaves undone.
-    value: value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'),
+    value: escaped(value),
     type: String,
     format: '@',
     ...(isHeader && { fontWeight: 'bold' }),
