@@ -8,7 +8,7 @@ import { groupBy } from '../common/lists';
 import { readInterests } from '../interests/reader';
 import * as fields from '../pnms/fields';
 import type { Detail, Pnm } from '../pnms/schema';
-import { isPlaceholder, readCell, readTags } from './cells';
+import { isPlaceholder, readCell, readTags, type CellReading } from './cells';
 import { isWholeName } from './guess';
 import type { Layout } from './layout';
 import { columnLetter, type TableRow } from './table';
@@ -71,12 +71,39 @@ function setAside(entry: Entry, target: Target, typed: string, problem: string):
   entry.notes.push(`${label} "${excerpt(typed)}" is kept as a detail. ${problem}`);
 }
 
-/** Reads a row. A value that its field refuses becomes a detail, so nothing typed is lost. */
-export function readEntry(
+/** Reads each distinct text once, since a column repeats the same few years, towns and hobbies. */
+function remembering<Value>(read: (text: string) => Value): (text: string) => Value {
+  const known = new Map<string, Value>();
+  return (text) => known.get(text) ?? (known.set(text, read(text)).get(text) as Value);
+}
+
+/** Gives the reader of one table's rows. */
+export function entryReader(layout: Layout, chapter: Chapter, now: string) {
+  const context: Context = {
+    layout,
+    chapter,
+    now,
+    fieldReaders: VALUE_FIELDS.map((field) => [
+      field,
+      remembering((text) => readCell(field, text)),
+    ]),
+    interestsIn: remembering((text) => readInterests([tidyText(text)], chapter.interestMerges)),
+  };
+  return (row: TableRow): Entry => readEntry(row, context);
+}
+
+interface Context {
+  layout: Layout;
+  chapter: Chapter;
+  now: string;
+  fieldReaders: [ValueField, (text: string) => CellReading<ValueField>][];
+  interestsIn(text: string): string[];
+}
+
+/** A value that its field refuses becomes a detail, so nothing typed is lost. */
+function readEntry(
   { cells }: TableRow,
-  layout: Layout,
-  chapter: Chapter,
-  now: string,
+  { layout, chapter, now, fieldReaders, interestsIn }: Context,
 ): Entry {
   const filled = cells.flatMap((text, column) => (text ? { text, column } : []));
   const byTarget = groupBy(filled, ({ column }) => layout.mapping[column]);
@@ -99,10 +126,10 @@ export function readEntry(
     notes: [],
   };
 
-  for (const field of VALUE_FIELDS) {
+  for (const [field, read] of fieldReaders) {
     const typed = cell(field);
     if (typed === '') continue;
-    const reading = readCell(field, typed);
+    const reading = read(typed);
     if ('problem' in reading) setAside(entry, field, typed, reading.problem);
     else Object.assign(entry, { [field]: reading.value });
   }
@@ -111,7 +138,7 @@ export function readEntry(
     if (typed.length > LONGEST_LIST)
       setAside(entry, 'interests', typed, 'It is too long for a list');
     else if (!isPlaceholder(typed)) {
-      entry.interests.push(...readInterests([tidyText(typed)], chapter.interestMerges));
+      entry.interests.push(...interestsIn(typed));
     }
   }
 

@@ -4,7 +4,7 @@ import { nameKey } from '../duplicates/keys';
 import { createdPnm } from '../pnms/edit';
 import * as fields from '../pnms/fields';
 import { fullName, type Pnm } from '../pnms/schema';
-import { excerpt, readEntry, type Entry } from './entry';
+import { excerpt, entryReader, type Entry } from './entry';
 import { fillFrom } from './fill';
 import { isHeading, type Layout } from './layout';
 import { rosterOf, type Known, type Likeness, type Match } from './roster';
@@ -75,6 +75,7 @@ export function planImport(
   choices: readonly Choice[] = [],
 ): ImportPlan {
   const roster = rosterOf(pnms);
+  const readEntry = entryReader(layout, chapter, now);
   const choiceFor = new Map(choices.map((choice) => [choice.row, choice]));
 
   function add(entry: Entry, row: number): Partial<RowReport> {
@@ -120,7 +121,7 @@ export function planImport(
     };
     if (skipped.reason) return skipped;
 
-    const entry = readEntry(row, layout, chapter, now);
+    const entry = readEntry(row);
     const problem = nameProblem(entry);
     // A name that no profile could hold must not be offered as a new name for one.
     if (problem && nameKey(entry)) return { ...skipped, reason: problem };

@@ -35,15 +35,13 @@ function agreements(entry: Entry, pnm: Pnm): number {
   return IDENTIFIERS.filter((key) => ours[key] !== null && ours[key] === theirs[key]).length;
 }
 
-function compatibleWith(entry: Entry): (known: Known) => boolean {
-  const [ours, place] = [keysOf(entry), placeOf(entry)];
-  const given = IDENTIFIERS.filter((key) => ours[key] !== null);
-  return ({ pnm }) => {
-    const theirs = keysOf(pnm);
-    if (given.some((key) => theirs[key] !== null)) return false;
-    return placeOf(pnm).startsWith(place) || place.startsWith(placeOf(pnm));
-  };
-}
+const couldBeOnePlace = (a: string, b: string) => a.startsWith(b) || b.startsWith(a);
+
+/** Which identifiers someone has, a bit for each. */
+const identifiersOf = (person: Pnm | Entry) =>
+  IDENTIFIERS.reduce((bits, key, bit) => (keysOf(person)[key] ? bits | (1 << bit) : bits), 0);
+
+const EVERY_COMBINATION = Array.from({ length: 2 ** IDENTIFIERS.length }, (_, bits) => bits);
 
 /** The chapter's PNMs as the import has left them so far, indexed to say who a row is. */
 export function rosterOf(stored: readonly Pnm[]) {
@@ -61,7 +59,7 @@ export function rosterOf(stored: readonly Pnm[]) {
 
   function allFilesOf(pnm: Pnm): string[] {
     const { name, number, exact } = filesOf(pnm);
-    return [name, ...exact, ...(number ? [number] : [])];
+    return [`${name}\n${identifiersOf(pnm)}`, ...exact, ...(number ? [number] : [])];
   }
 
   /** Adds someone, or files them anew under what a row has changed. */
@@ -92,7 +90,12 @@ export function rosterOf(stored: readonly Pnm[]) {
   function namesakesOf(entry: Entry): Known[] {
     const { name, exact } = filesOf(entry);
     const agreeing = [...new Set(exact.flatMap(filed))];
-    if (agreeing.length === 0) return filed(name).filter(compatibleWith(entry));
+    if (agreeing.length === 0) {
+      // None is equal, so any identifier that both have would be a conflict.
+      return EVERY_COMBINATION.filter((bits) => (bits & identifiersOf(entry)) === 0)
+        .flatMap((bits) => filed(`${name}\n${bits}`))
+        .filter(({ pnm }) => couldBeOnePlace(placeOf(pnm), placeOf(entry)));
+    }
     const most = Math.max(...agreeing.map(({ pnm }) => agreements(entry, pnm)));
     return agreeing.filter(({ pnm }) => agreements(entry, pnm) === most);
   }

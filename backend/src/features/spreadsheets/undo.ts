@@ -1,6 +1,5 @@
 import { conflict } from '@chapter/domain/api/refusal';
 import type { Pnm } from '@chapter/domain/pnms/schema';
-import { COLLECTION_NAMES } from '@chapter/domain/sync/collections';
 import { codecs } from '../../db/codec';
 import type { Writer } from '../../store/writer';
 import { removePnms } from '../pnms/queries';
@@ -12,7 +11,13 @@ const REFERENCES = ['pnmId', 'pnmIds', 'mentionPnmId'];
 async function workedOn(tx: Writer): Promise<Set<string>> {
   const ids = new Set<string>();
   const { table, ref } = tx.db.dynamic;
-  for (const name of COLLECTION_NAMES) {
+  const inUse = await tx.db
+    .selectFrom('changes')
+    .select('collection')
+    .distinct()
+    .where('chapterId', '=', tx.chapterId)
+    .execute();
+  for (const { collection: name } of inUse) {
     for (const column of codecs[name].columns.filter((field) => REFERENCES.includes(field))) {
       const rows = await tx.db
         .selectFrom(table(name).as('row'))
