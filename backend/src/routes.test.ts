@@ -5,7 +5,8 @@ import { EVERY_ROLE, type Sample } from '../testing/sample';
 import { serverForFile } from '../testing/suite';
 import { nameOf } from './http/input';
 
-const server = await serverForFile();
+// With the clock held still, no timer writes between two looks at the data.
+const server = await serverForFile({ frozen: true });
 const samples: Sample[] = Object.values(
   import.meta.glob('../testing/samples/*.ts', { eager: true, import: 'samples' }),
 ).flat();

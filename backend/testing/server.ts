@@ -18,10 +18,12 @@ interface Options {
   environment?: Record<string, string>;
   database?: DatabaseLocation;
   webRoot?: string;
+  frozen?: boolean;
 }
 
 /** The real backend on an empty database, listening on loopback, with a clock that can be stepped. */
-export async function startServer({ environment = {}, database, webRoot }: Options = {}) {
+export async function startServer({ environment = {}, database, webRoot, frozen }: Options = {}) {
+  const started = Date.now();
   let skipped = 0;
   const settings = {
     ...readSettings({ PORT: '0', ...environment }),
@@ -29,7 +31,7 @@ export async function startServer({ environment = {}, database, webRoot }: Optio
     webRoot,
   };
   const backend = await buildBackend(settings, {
-    clock: () => new Date(Date.now() + skipped),
+    clock: () => new Date((frozen ? started : Date.now()) + skipped),
     passwordCost: { N: 16, r: 1, p: 1 },
   });
   const url = await backend.app.listen({ port: settings.port, host: '127.0.0.1' });

@@ -33,14 +33,12 @@ test('a new user has no member and no chapter', async () => {
 test('refuses a taken email and a short password, beside their fields', async () => {
   const { email } = await server.signUp();
   const signUp = (fields) =>
-    server
-      .caller()
-      .send('POST', '/auth/register', {
-        displayName: 'Sam',
-        email,
-        password: 'long enough',
-        ...fields,
-      });
+    server.caller().send('POST', '/auth/register', {
+      displayName: 'Sam',
+      email,
+      password: 'long enough',
+      ...fields,
+    });
   expect(await signUp({})).toMatchObject({
     status: 409,
     body: { error: { fields: { email: expect.any(String) } } },

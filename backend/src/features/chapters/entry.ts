@@ -36,18 +36,23 @@ export function entryRoutes(api: Api, { db, limits, write }: Services): void {
           throw conflict('already_member', 'Leave your chapter before entering another');
         await found?.(tx);
         const { displayName } = await getUser(tx.db, userId);
-        return tx.create('members', {
-          id: randomUUID(),
-          chapterId,
-          userId,
-          displayName,
-          role,
-          interests: [],
-          hometown: null,
-          major: null,
-          joinedAt: tx.now,
-          leftAt: null,
-        });
+        // Someone who comes back is the same member, or leaving would buy a second ballot.
+        const id = (await tx.list('members', { userId }))[0]?.id ?? randomUUID();
+        await tx.save('members', [
+          {
+            id,
+            chapterId,
+            userId,
+            displayName,
+            role,
+            interests: [],
+            hometown: null,
+            major: null,
+            joinedAt: tx.now,
+            leftAt: null,
+          },
+        ]);
+        return id;
       },
       answer: async (tx, id) => ({
         member: await tx.get('members', id),
