@@ -9,7 +9,7 @@ export const importPnms = endpoint({
   path: '/pnms/import',
   summary:
     'Import a CSV, TSV or XLSX file, sent as the multipart field "file". The optional fields ' +
-    '"mapping", "sheet", "headerRow" and "choices" hold JSON',
+    '"mapping", "sheet", "headerRow" and "choices" hold JSON, and "eventId" names an event that expects them',
   access: 'managePnms',
   query: z.object({ preview: z.stringbool('preview must be true or false').optional() }),
   answer: importReport,

@@ -48,12 +48,16 @@ function nameProblem({ firstName, lastName, pnmNumber }: Entry): string | null {
   return error?.issues[0]?.message ?? null;
 }
 
-const candidateOf = ({ known: { key, pnm, before, row }, reason }: Likeness) => ({
-  key,
+const introduce = (pnm: Pnm) => ({
   name: fullName(pnm),
   about: [pnm.pnmNumber && `#${pnm.pnmNumber}`, pnm.hometown, pnm.phone ?? pnm.email]
     .filter(Boolean)
     .join(' · '),
+});
+
+const candidateOf = ({ known: { key, pnm, before, row }, reason }: Likeness) => ({
+  ...introduce(pnm),
+  key,
   row: before ? null : row,
   reason,
 });
@@ -117,6 +121,7 @@ export function planImport(
       reason: furniture(row, layout),
       notes: [],
       conflicts: [],
+      match: null,
       question: null,
     };
     if (skipped.reason) return skipped;
@@ -136,6 +141,7 @@ export function planImport(
     const chosen = typeof decision === 'object' ? decision.key : ANSWERS[decision];
     const line: RowReport = {
       ...skipped,
+      match: match.kind === 'same' ? { ...introduce(match.known.pnm), canAdd: !problem } : null,
       question: closest ? { text, candidates, canAdd: !problem, answer: chosen } : null,
     };
 

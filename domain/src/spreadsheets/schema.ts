@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { tidyLine } from '../common/fields';
+import { ref, tidyLine } from '../common/fields';
 import { collection, EXECS } from '../sync/collection';
 import { MAX_COLUMNS, MAX_ROWS } from './table';
 import { TARGETS } from './targets';
@@ -44,7 +44,7 @@ export type Choice = z.infer<typeof choice>;
 const MAPPING_MESSAGE = `mapping must list, by column or by header, one of: ${TARGETS.join(', ')}`;
 const target = z.enum(TARGETS, MAPPING_MESSAGE);
 
-/** Corrections to what was recognised. Each is a multipart field that holds JSON. */
+/** Each is a multipart field: an id as it is, and anything else as JSON. */
 export const importOptions = z
   .object({
     mapping: z.union(
@@ -56,6 +56,8 @@ export const importOptions = z
     /** Null says that there is no header. */
     headerRow: z.int().min(1).nullable(),
     choices: z.array(choice).max(MAX_ROWS),
+    /** The event whose expected list everyone in the file joins. */
+    eventId: ref,
   })
   .partial();
 export type ImportOptions = z.infer<typeof importOptions>;
@@ -99,6 +101,8 @@ export const rowReport = z.object({
   reason: z.string().nullable(),
   notes: z.array(z.string()),
   conflicts: z.array(conflict),
+  /** Who the row plainly is. It can still be added as someone else, if it has a name. */
+  match: z.object({ name: z.string(), about: z.string(), canAdd: z.boolean() }).nullable(),
   question: question.nullable(),
 });
 export type RowReport = z.infer<typeof rowReport>;

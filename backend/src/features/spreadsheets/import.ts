@@ -6,6 +6,7 @@ import { countOutcomes, describeColumns } from '@chapter/domain/spreadsheets/rep
 import type { ImportReport, RowReport } from '@chapter/domain/spreadsheets/schema';
 import type { TaskCall } from '../../http/handlers';
 import type { Reader } from '../../store/reader';
+import { expectAt } from './expected';
 import { importedRows, recordRows } from './history';
 import { readUpload } from './upload';
 
@@ -19,6 +20,7 @@ async function replayedRows(store: Reader, importId: string, replanned: RowRepor
       reason: null,
       notes: line?.notes ?? [],
       conflicts: [],
+      match: null,
       question: null,
     };
     return { ...(line?.outcome === outcome ? line : bare), row, outcome, pnmId };
@@ -86,6 +88,7 @@ export async function importSpreadsheet(
         },
       ]);
       await recordRows(tx, id, planned);
+      if (options.eventId) await expectAt(tx, id, options.eventId);
       return id;
     },
     answer: async (store, id) =>

@@ -9,10 +9,10 @@ import {
 } from '@chapter/domain/spreadsheets/endpoints';
 import multipart from '@fastify/multipart';
 import { theRow } from '../../http/handlers';
-import { editedEvent } from '../events/queries';
 import type { Feature } from '../feature';
+import { expectAt } from './expected';
 import { sendExport } from './export';
-import { importedRows, reactions } from './history';
+import { reactions } from './history';
 import { importSpreadsheet } from './import';
 import { undo } from './undo';
 
@@ -35,13 +35,7 @@ export const spreadsheets: Feature = {
     });
 
     api.write(expectImported, {
-      async apply({ tx, params, body: { eventId } }) {
-        const rows = await importedRows(tx, (await tx.get('imports', params.id)).id);
-        const addExpectedPnmIds = rows.flatMap(({ pnmId }) => pnmId ?? []);
-        const event = await tx.get('events', eventId);
-        await tx.save('events', [await editedEvent(tx, event, { addExpectedPnmIds })]);
-        return eventId;
-      },
+      apply: ({ tx, params, body }) => expectAt(tx, params.id, body.eventId),
       answer: theRow('events'),
     });
 

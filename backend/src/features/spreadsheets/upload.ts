@@ -18,10 +18,10 @@ const LIMITS = { files: 1, fields: 10, fileSize: MAX_BYTES, fieldSize: MAX_BYTES
 
 const noFile = () => invalid('file', 'Send the spreadsheet as the multipart field "file"');
 
-function fromJson(name: string, value: unknown): unknown {
+function optionValue(name: string, value: unknown): unknown {
   try {
     // A field that was sent as application/json arrives parsed.
-    return typeof value === 'string' ? JSON.parse(value) : value;
+    return typeof value === 'string' && name !== 'eventId' ? JSON.parse(value) : value;
   } catch {
     throw invalid(name, `${name} must be JSON`);
   }
@@ -58,7 +58,7 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
     fileName: importedFileName(file ? (file.name ?? '') : 'Pasted cells'),
     options: parseOrRefuse(
       importOptions,
-      Object.fromEntries(given.map((name) => [name, fromJson(name, fields.get(name))])),
+      Object.fromEntries(given.map((name) => [name, optionValue(name, fields.get(name))])),
     ),
     clientId: fields.get('clientId'),
   };
