@@ -1,8 +1,8 @@
 import { ADD_AS_NEW, type Choice, type RowReport } from './schema';
 
-/** Whether the row has a question, a conflict or a value that was set aside. */
-export const needsReview = ({ question, conflicts, notes }: RowReport): boolean =>
-  question !== null || conflicts.length > 0 || notes.length > 0;
+/** Whether the row is skipped, or has a question, a conflict or a value that was set aside. */
+export const needsReview = ({ outcome, question, conflicts, notes }: RowReport): boolean =>
+  outcome === 'skipped' || question !== null || conflicts.length > 0 || notes.length > 0;
 
 export const isUnanswered = ({ question }: RowReport): boolean => question?.answer === null;
 

@@ -78,13 +78,13 @@ export function recogniseColumns(
   }
 
   if (!mapping.some((target) => NAME_TARGETS.includes(target))) {
-    // With headers that we understand and a PNM number, a sheet may well have no names.
-    const isKeyed = mapping.includes('pnmNumber');
+    // Among headers that we understand, a strange one such as "Dorm" is not the name.
+    const isForeign = headers.every((header) => meaningsOf(header).length === 0);
+    const mayBeName = (header: string) =>
+      isBlankHeader(header) ||
+      ((isForeign || /\bnames?\b/i.test(header)) && !isAboutSomethingElse(header));
     const free = headers.flatMap((header, column) =>
-      mapping[column] === 'detail' &&
-      (isBlankHeader(header) || (!isKeyed && !isAboutSomethingElse(header)))
-        ? column
-        : [],
+      mapping[column] === 'detail' && mayBeName(header) ? column : [],
     );
     for (const [column, target] of guessNames(sample, free)) mapping[column] = target;
   }

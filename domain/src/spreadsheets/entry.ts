@@ -11,6 +11,7 @@ import type { Detail, Pnm } from '../pnms/schema';
 import { isPlaceholder, readCell, readTags, type CellReading } from './cells';
 import { isWholeName } from './guess';
 import type { Layout } from './layout';
+import { isClassStanding } from './shapes';
 import { columnLetter, type TableRow } from './table';
 import { TARGET_LABELS, VALUE_FIELDS, type Target, type ValueField } from './targets';
 
@@ -130,7 +131,8 @@ function readEntry(
     const typed = cell(field);
     if (typed === '') continue;
     const reading = read(typed);
-    if ('problem' in reading) setAside(entry, field, typed, reading.problem);
+    if (field === 'gradYear' && isClassStanding(typed)) keepDetail(entry, 'Year', typed);
+    else if ('problem' in reading) setAside(entry, field, typed, reading.problem);
     else Object.assign(entry, { [field]: reading.value });
   }
 

@@ -42,12 +42,13 @@ export function guessTarget(cells: string[]): Target | null {
 const isGivenName = (name: string) =>
   isSecondGivenName(name) || givenNamesFor(name).some((given) => given !== name);
 
-/** How often a column's value starts the row's email address or is a known first name. */
-function firstNameEvidence(sample: Table, column: number): number {
+/** The rows where a column holds a known first name, or starts the email as in "ava" or "astone". */
+function firstNameEvidence(sample: Table, first: number, last: number): number {
   return sample.filter(({ cells }) => {
-    const name = fold(cells[column] ?? '');
-    const startsEmail = (cell: string) => cell.includes('@') && fold(cell).startsWith(name);
-    return name !== '' && (isGivenName(name) || cells.some(startsEmail));
+    const [name = '', surname = ''] = [first, last].map((column) => fold(cells[column] ?? ''));
+    const email = fold(cells.find((cell) => cell.includes('@')) ?? '');
+    const startsEmail = email.startsWith(name) || email.startsWith(name.charAt(0) + surname);
+    return name !== '' && surname !== '' && (isGivenName(name) || startsEmail);
   }).length;
 }
 
@@ -65,7 +66,7 @@ export function guessNames(sample: Table, free: readonly number[]): Map<number, 
     return new Map([[left, 'fullName']]);
   }
   // Some last names are first names too, so one such row doesn't turn the columns round.
-  const lead = firstNameEvidence(sample, right) - firstNameEvidence(sample, left);
+  const lead = firstNameEvidence(sample, right, left) - firstNameEvidence(sample, left, right);
   const [first, last] = lead > 1 ? [right, left] : [left, right];
   return new Map([
     [first, 'firstName'],

@@ -73,6 +73,7 @@ test.each([
   ['PNM|Weighted GPA|Unweighted GPA', 'Ava Stone|3.9|3.5', 'fullName detail gpa'],
   ['Name|City|State', 'Ava Stone|Austin|TX', 'fullName hometown hometown'],
   ['Name|Email|School email', 'Ava Stone||ava@example.edu', 'fullName detail email'],
+  ['Email|Dorm', 'a@example.edu|East Hall', 'email detail'],
   ['PNM #|Party', '112|Blue', 'pnmNumber detail'],
   [
     'Vorname|Nachname|Post|Handy',
@@ -88,6 +89,7 @@ test.each([
   [['Ava Stone', 'Mia Cho|mia@example.edu'], 'fullName email'],
   [['Freshman|Ava Stone|3.4', 'Junior|Mia Cho|2.9'], 'detail fullName gpa'],
   [['Stone|Michael|7', 'Cho|Katie|8'], 'lastName firstName pnmNumber'],
+  [['Nair|Priya|pnair@example.edu', 'Haddad|Omar|ohaddad@example.edu'], 'lastName firstName email'],
   [['Mary Kate|Stone'], 'firstName lastName'],
   [['Peyton List', 'Ian Rush'], 'line'],
 ])('with no header, nobody is lost from %j', (lines, mapping) =>

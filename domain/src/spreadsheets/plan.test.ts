@@ -141,6 +141,15 @@ test.each([
   expect(plan([`Name|${header}`, `Sam Lee|${value}`]).pnms).toMatchObject([pnm]),
 );
 
+test('a class standing among graduation years is a detail', () =>
+  expect(
+    plan(['Name|Year', 'Sam Lee|Freshman', 'Mia Cho|2029', 'Ava Stone|2030']).pnms,
+  ).toMatchObject([
+    { gradYear: null, details: [{ label: 'Year', value: 'Freshman' }] },
+    { gradYear: 2029 },
+    { gradYear: 2030 },
+  ]));
+
 test('every row that is not a person is skipped, with its number and the reason', () => {
   const { rows } = plan([
     'First|Last|Phone',

@@ -148,8 +148,7 @@ export function planImport(
     if (typeof decision === 'object')
       return { ...line, ...update(decision, entry, row.number, take) };
     if (decision === 'skip') return { ...line, reason: 'Left out by choice' };
-    if (decision === 'ask')
-      return { ...line, reason: `${text}. Say who this is to import the row` };
+    if (decision === 'ask') return { ...line, reason: text };
     if (problem) return { ...line, reason: problem };
     const flag = closest ? `Possible duplicate of ${closest.name}: ${closest.reason}` : null;
     return { ...line, ...add(entry, row.number), reason: flag };

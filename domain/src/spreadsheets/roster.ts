@@ -1,6 +1,6 @@
 import { describeLikeness, duplicateIndex, MAX_PER_CLUE } from '../duplicates/find';
 import { foldName, keysOf, perRow } from '../duplicates/keys';
-import type { Pnm } from '../pnms/schema';
+import { fullName, type Pnm } from '../pnms/schema';
 import type { Entry } from './entry';
 
 /** Someone a row can be: a stored PNM, or one that an earlier row adds. */
@@ -118,7 +118,8 @@ export function rosterOf(stored: readonly Pnm[]) {
     // A number that repeats within the file is a typo or a count per group, and loses nobody.
     const rivals = hasName ? holders.filter(({ before }) => before?.pnmNumber) : holders;
     if (rivals.length > 0) {
-      const whose = rivals.length > 1 ? 'several PNMs' : 'a PNM with another name';
+      const whose =
+        rivals.length > 1 ? 'several PNMs' : rivals.map(({ pnm }) => fullName(pnm)).join();
       return unclear(`Number ${entry.pnmNumber} belongs to ${whose}`, rivals, 'Same PNM number');
     }
     return { kind: 'new', likenesses: hasName ? likenessesOf(entry) : [] };

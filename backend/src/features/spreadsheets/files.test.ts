@@ -125,9 +125,15 @@ describe('a refusal names its cause and stores nothing', async () => {
       413,
       /reaches far past/,
     ],
+    [
+      'one long text in many cells',
+      () => workbook(Array(400).fill(['x'.repeat(30_000)])),
+      413,
+      /10 MB/,
+    ],
     ['no file', () => undefined, 400, /multipart field "file"/],
   ])('%s', async (_, content, status, message) => {
-    const reply = await sendImport(admin, content());
+    const reply = await sendImport(admin, await content());
     expect(reply.body.error?.message).toMatch(message);
     expect(reply.status).toBe(status);
     expect(await admin.get('/pnms')).toEqual([]);

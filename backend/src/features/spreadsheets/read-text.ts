@@ -16,6 +16,8 @@ import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
+/** Excel's own limit. Empty rows don't count toward ours, but each takes time to pass. */
+const LAST_ROW = 1_048_576;
 const SAMPLE_BYTES = 64 * 1024;
 
 // Tabs first: they win a tie, and a pasted cell often holds a comma.
@@ -45,6 +47,7 @@ function parse(text: string, config: Papa.ParseConfig<string[]>, limit: number):
     newline: '\n',
     step({ data, errors }, parser) {
       const row = tableRow(++number, data);
+      if (number > LAST_ROW) throw tooManyRows();
       if (errors.length > 0) parsed.brokenRow ??= number;
       if (row) parsed.table.push({ number, cells: row.cells.map(unguardFormula) });
       if (parsed.table.length >= limit) parser.abort();

@@ -1,5 +1,12 @@
 import { Refusal } from '@chapter/domain/api/refusal';
-import { tableRow, tooManyCells, unreadable, type Table } from '@chapter/domain/spreadsheets/table';
+import {
+  MAX_BYTES,
+  tableRow,
+  tooManyBytes,
+  tooManyCells,
+  unreadable,
+  type Table,
+} from '@chapter/domain/spreadsheets/table';
 import { zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { refuseForeignZip } from './formats';
@@ -53,6 +60,11 @@ function cellText(value: unknown): string {
   return typeof value === 'string' ? value : '';
 }
 
+const textLength = (sheets: Sheet[]) =>
+  sheets
+    .flatMap(({ table }) => table.flatMap(({ cells }) => cells))
+    .reduce((sum, cell) => sum + cell.length, 0);
+
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
     const { names, parts } = unzipXml(bytes);
@@ -60,10 +72,13 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
     refuseSprawl(parts);
     // The reader gets only the parts that were measured.
     const measured = Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
-    return (await readXlsxFile(measured)).map(({ sheet, data }) => ({
+    const sheets = (await readXlsxFile(measured)).map(({ sheet, data }) => ({
       name: sheet,
       table: data.flatMap((cells, index) => tableRow(index + 1, cells.map(cellText)) ?? []),
     }));
+    // Many cells can point at one long string, so the text can be far larger than its XML.
+    if (textLength(sheets) > MAX_BYTES) throw tooManyBytes();
+    return sheets;
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw unreadable('That workbook is damaged. Open it, save it again as XLSX or CSV, and retry');

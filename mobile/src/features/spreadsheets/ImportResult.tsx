@@ -21,12 +21,15 @@ export function ImportResult({ importId, report, eventId, onAnother }: ImportRes
   const { backTo } = useNavigator();
   const event = useRow('events', eventId);
   const [sheet, setSheet] = useState<'undo' | 'expect'>();
-  const changed = report.created + report.updated;
 
   const summary = (
     <Notice
       tone="success"
-      title={changed > 0 ? `Imported ${plural(changed, 'row')}` : 'Everyone was already here'}
+      title={
+        changedAnyone(report)
+          ? `Imported ${plural(report.rows.length - report.skipped, 'row')}`
+          : 'Everyone was already here'
+      }
       message={event && `They are expected at ${event.title}.`}
       actions={[
         ...(event ? [] : [{ label: 'Expect them at an event', onPress: () => setSheet('expect') }]),

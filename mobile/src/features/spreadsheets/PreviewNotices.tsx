@@ -61,7 +61,7 @@ export function PreviewNotices({ draft, report, eventTitle, onShowColumns }: Pre
         <Notice
           tone="warning"
           title={`${plural(unanswered, 'row needs', 'rows need')} your answer`}
-          message="Tap one to say who it is. Until then it is skipped."
+          message="Tap a row below to say who it is. Until then it is skipped."
           actions={
             addable.length > 1
               ? [{ label: 'Add them as new', onPress: () => draft.choose(addable) }]

@@ -31,7 +31,7 @@ export const ReportLine = memo(function ReportLine({ line, onOpen }: ReportLineP
   return (
     <Row
       compact
-      lines={3}
+      lines={4}
       stripe={look.hue}
       title={line.name}
       subtitle={joinFacts(`Row ${line.row}`, line.reason)}
