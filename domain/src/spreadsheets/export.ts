@@ -2,23 +2,12 @@ import { groupBy } from '../common/lists';
 import type { Detail, Pnm } from '../pnms/schema';
 import { writeTags } from './cells';
 import { MAX_COLUMNS } from './table';
-import { TARGET_LABELS, type Target } from './targets';
+import { TARGET_LABELS, VALUE_FIELDS, type Target } from './targets';
 
 export type ExportCell = string | number | null;
 type MemberNames = ReadonlyMap<string, string>;
 
-const FIELDS = [
-  'firstName',
-  'lastName',
-  'pnmNumber',
-  'email',
-  'phone',
-  'hometown',
-  'major',
-  'gradYear',
-  'gpa',
-  'stage',
-] as const;
+const FIELDS = ['firstName', 'lastName', ...VALUE_FIELDS, 'stage'] as const;
 
 interface ExportColumn {
   header: string;

@@ -29,8 +29,8 @@ const SHAPES: Partial<Record<Target, (cell: string) => boolean>> = {
   // Dates and times have as many digits as a phone number.
   phone: (cell) => /\d{3}/.test(cell) && !/^\d{4}-\d\d-|[:/]\d/.test(cell) && readsAsPhone(cell),
   gradYear: (cell) => /\d{4}|\d.\d{3}|['‘’]\d\d|^[23]\d$/.test(cell) && readsAsYear(cell),
-  gpa: (cell) => /^[0-5](?:[.,]\d+)?(?: ?\/ ?4.*)?$/.test(cell),
-  pnmNumber: (cell) => /^#? ?[a-z]{0,3}-?\d{1,7}(?:[.,]0+)?$/i.test(cell),
+  gpa: (cell) => /^[0-5](?:[.,]\d+(?:E\+00)?)?(?: ?\/ ?4.*)?$/.test(cell),
+  pnmNumber: (cell) => /^#? ?[a-z]{0,3}-?\d{1,7}(?:[.,]0+|\.\d+e\+0[0-2])?$/i.test(cell),
   fullName: isNameLike,
 };
 
