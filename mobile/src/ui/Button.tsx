@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import type { IconName } from './Icon';
 import { radius, size, space, typography, useColors, type Colors } from './theme';
@@ -35,6 +35,8 @@ function lookOf(variant: ButtonVariant, colors: Colors) {
   }[variant];
 }
 
+const spinner = ({ color }: { color: string }) => <ActivityIndicator color={color} aria-hidden />;
+
 export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, small, grow, loading, disabled } = props;
   const look = lookOf(variant, useColors());
@@ -51,10 +53,10 @@ export function Button(props: ButtonProps) {
 
   return (
     <PaperButton
-      mode={variant === 'quiet' ? 'text' : 'contained'}
+      mode="contained"
       onPress={press}
-      icon={icon}
-      loading={busy}
+      // Not Paper's `loading`, whose spinner is a progress bar with no name to a screen reader.
+      icon={busy ? spinner : icon}
       disabled={disabled}
       buttonColor={look.fill}
       textColor={look.text}

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from './theme';
+import { useIsWide } from './use-is-wide';
 
 /** Chips on one line that scrolls to the screen's edges, or with `wrap` on as many as they need. */
 export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }) {
-  if (wrap) return <View style={[styles.chips, styles.wrap]}>{children}</View>;
+  // A mouse can't scroll sideways, so a laptop always wraps.
+  if (useIsWide() || wrap) return <View style={[styles.chips, styles.wrap]}>{children}</View>;
   return (
     <ScrollView
       horizontal

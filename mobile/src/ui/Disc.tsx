@@ -25,7 +25,12 @@ export function Disc({ icon, hue = 'gold', size = 36, square }: DiscProps) {
         backgroundColor: tint.fill,
       }}
     >
-      <Icon name={icon} size={Math.round(size / 2)} hue={hue} />
+      <Icon
+        name={icon}
+        size={Math.round(size / 2)}
+        color="star"
+        hue={hue === 'gold' ? undefined : hue}
+      />
     </View>
   );
 }

@@ -94,6 +94,8 @@ function OpenPicker(props: PickerSheetProps) {
         <SearchField value={query} onChangeText={setQuery} />
       </View>
       <List
+        // A new search starts at its first match, wherever the last one was scrolled to.
+        key={query}
         bare
         items={shown}
         keyOf={idOf}

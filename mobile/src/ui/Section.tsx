@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Disc } from './Disc';
+import { formatCount } from './format';
 import type { IconName } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -29,7 +30,7 @@ export function Section({ title, icon, hue, count, link, children }: SectionProp
         <TitleBar />
         {icon && <Disc icon={icon} hue={hue} size={26} square />}
         <Text variant="caps" role="heading" aria-level={2} style={styles.title}>
-          {count === undefined ? title : `${title} · ${count}`}
+          {count === undefined ? title : `${title} · ${formatCount(count)}`}
         </Text>
         {link && (
           <Tap label={`${link.label}: ${title}`} onPress={link.onPress} style={styles.link}>

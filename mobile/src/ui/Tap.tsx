@@ -22,15 +22,26 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
 
 const CHOICE_ROLES: Role[] = ['checkbox', 'radio', 'switch', 'tab'];
 
+/** react-native-web presses only buttons on the space bar, yet that is how a checkbox is ticked. */
+const pressOnSpace = (onPress: TapProps['onPress']) => ({
+  onKeyDown(event: { nativeEvent: { key: string }; preventDefault: () => void }) {
+    if (event.nativeEvent.key !== ' ') return;
+    event.preventDefault();
+    onPress?.();
+  },
+});
+
 /** The base of everything pressable. Never put one inside another. */
 export function Tap({ onPress, label, role = 'button', repeatable, style, ...rest }: TapProps) {
   const pressOnce = useSingleTap(onPress);
+  const isChoice = CHOICE_ROLES.includes(role);
   return (
     <Pressable
       role={role}
       aria-label={label}
+      {...(isChoice && !rest.disabled ? pressOnSpace(onPress) : undefined)}
       {...rest}
-      onPress={repeatable || CHOICE_ROLES.includes(role) ? () => onPress?.() : pressOnce}
+      onPress={repeatable || isChoice ? () => onPress?.() : pressOnce}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -20,7 +20,7 @@ const light = {
   accent: GOLD,
   onAccent: NAVY,
   accentText: '#854D0E',
-  /** The deepest gold that still looks gold, for a star that must reach 3:1. */
+  /** The deepest gold that still looks gold, for an icon that must reach 3:1. */
   star: '#B88200',
   /** Icons and links: navy in light, gold in dark. */
   ink: NAVY,
