@@ -1,3 +1,6 @@
 import type { Screens } from '@/navigation/screen';
+import { Door } from './Door';
 
-export const screens: Screens = {};
+export const screens: Screens = {
+  Door: { component: Door, permission: 'checkIn', hideTabBar: true },
+};

@@ -1,0 +1,90 @@
+import type { GuestList } from '@chapter/domain/attendance/door';
+import type { Pnm } from '@chapter/domain/pnms/schema';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { useCan } from '@/data/hooks';
+import { DoorQr } from '@/features/forms/DoorQr';
+import { EmptyState } from '@/ui/EmptyState';
+import { List, type ListEntry } from '@/ui/List';
+import { Segmented } from '@/ui/Segmented';
+import { DoorRow, type DoorActions } from './DoorRow';
+
+interface DoorListProps extends DoorActions {
+  eventId: string;
+  guests: GuestList;
+  /** Null while nothing is typed. */
+  found: readonly Pnm[] | null;
+}
+
+const idOf = ({ id }: Pnm) => id;
+
+export const DoorList = memo(function DoorList({
+  eventId,
+  guests,
+  found,
+  ...actions
+}: DoorListProps) {
+  const canAdd = useCan('managePnms');
+  const [group, setGroup] = useState<'waiting' | 'arrived'>('waiting');
+  const { expected, waiting, others, arrived, checkIns, searchable } = guests;
+  const hasList = expected.length > 0;
+
+  // The best match is the first row, wherever the list was scrolled to before.
+  const list = useRef<FlashListRef<ListEntry<Pnm>>>(null);
+  const bestId = found?.[0]?.id;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [bestId]);
+
+  const rows = useMemo(() => {
+    if (found) return { items: found };
+    if (group === 'arrived') return { items: arrived };
+    if (!hasList) return { items: others };
+    return {
+      sections: [
+        { title: 'Expected', items: waiting },
+        { title: 'Not on the list', items: others },
+      ],
+    };
+  }, [found, group, hasList, waiting, others, arrived]);
+
+  function whyEmpty() {
+    const newcomer = canAdd
+      ? 'Type a first and last name to add someone new.'
+      : 'Only an exec can add someone new.';
+    if (found) return { title: 'Nobody matches', message: newcomer };
+    if (searchable.length === 0) return { title: 'No PNMs yet', message: newcomer };
+    return group === 'arrived'
+      ? { title: 'Nobody is here yet', message: 'Type a few letters of a name, then tap it.' }
+      : { title: 'Everyone is here', message: newcomer };
+  }
+
+  return (
+    <List
+      ref={list}
+      {...rows}
+      keyOf={idOf}
+      renderItem={(pnm) => <DoorRow pnm={pnm} record={checkIns.get(pnm.id)} {...actions} />}
+      header={
+        !found && (
+          <>
+            <DoorQr eventId={eventId} />
+            <Segmented
+              label="Show"
+              value={group}
+              onChange={setGroup}
+              options={[
+                { value: 'waiting', label: `Waiting · ${(hasList ? waiting : others).length}` },
+                { value: 'arrived', label: `Arrived · ${arrived.length}` },
+              ]}
+            />
+          </>
+        )
+      }
+      empty={
+        <>
+          <EmptyState compact icon={found ? 'search' : 'people-outline'} {...whyEmpty()} />
+          {found && !canAdd && <DoorQr eventId={eventId} />}
+        </>
+      }
+    />
+  );
+});
