@@ -31,8 +31,8 @@ const light = {
   onSolid: '#FFFFFF',
   scrim: 'rgba(15, 24, 56, 0.45)',
   shadow: 'rgba(15, 24, 56, 0.14)',
-  welcomePage: '#E8EAEF',
-  welcomeCard: '#FFFFFF',
+  signInPage: '#E8EAEF',
+  signInCard: '#FFFFFF',
 };
 
 export type ColorName = keyof typeof light;
@@ -60,8 +60,8 @@ const dark: Palette = {
   onSolid: '#0F0F0F',
   scrim: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.5)',
-  welcomePage: NAVY,
-  welcomeCard: '#282D41',
+  signInPage: NAVY,
+  signInCard: '#282D41',
 };
 
 export const palettes: Record<Scheme, Palette> = { light, dark };

@@ -32,7 +32,7 @@ describe.each(['light', 'dark'] as const)('the %s theme', (scheme) => {
   const colors = palettes[scheme];
   const tints = tintsFor(scheme);
   const grounds = [
-    ...['page', 'card', 'raised', 'header', 'welcomeCard'].map((name) => [colors[name]]),
+    ...['page', 'card', 'raised', 'header', 'signInCard'].map((name) => [colors[name]]),
     [colors.card, tints.gold.fill],
   ];
   const weakest = (text, ...layers) =>
