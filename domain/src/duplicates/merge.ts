@@ -1,7 +1,11 @@
 import * as z from 'zod';
+import type { Chapter } from '../chapters/schema';
+import { firstStage } from '../chapters/stages';
 import { fold } from '../common/fold';
 import { editList } from '../common/lists';
 import { interestKey } from '../interests/reader';
+import { MAX_INTERESTS } from '../interests/schema';
+import { MAX_DETAILS, MAX_TAGS } from '../pnms/fields';
 import type { Pnm } from '../pnms/schema';
 import {
   completes,
@@ -40,4 +44,25 @@ export function mergedPnm(survivor: Pnm, other: Pnm, picks: MergePicks = {}): Pn
     formerIds: editList(survivor.formerIds, { add: [other.id, ...other.formerIds] }),
     createdAt: other.createdAt < survivor.createdAt ? other.createdAt : survivor.createdAt,
   };
+}
+
+/** Where the choosing starts: a stage that nobody has moved gives way to one that somebody has. */
+export const suggestedPicks = (survivor: Pnm, chapter: Chapter): MergePicks => ({
+  stage: survivor.stage === firstStage(chapter.pnmStages) ? 'other' : 'survivor',
+  bidStage: survivor.bidStage === firstStage(chapter.bidStages) ? 'other' : 'survivor',
+});
+
+const LIST_LIMITS = [
+  ['details', MAX_DETAILS],
+  ['interests', MAX_INTERESTS],
+  ['tags', MAX_TAGS],
+] as const;
+
+/** Why a merged profile can't be kept: the form would refuse to save a list over its limit. */
+export function overflowOf(merged: Pnm): string | null {
+  const over = LIST_LIMITS.find(([list, limit]) => merged[list].length > limit);
+  if (!over) return null;
+  const [list, limit] = over;
+  const { length } = merged[list];
+  return `Together they have ${length} ${list} and a profile holds ${limit}. Remove ${length - limit} first`;
 }

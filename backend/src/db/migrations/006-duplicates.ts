@@ -1,3 +1,5 @@
-import type { Migration } from './parts';
+import { chapterTable, type Migration } from './parts';
 
-export const duplicates: Migration = () => Promise.resolve();
+export const duplicates: Migration = async (schema) => {
+  await chapterTable(schema, 'distinctPairs', { pnmId: 'text', otherId: 'text' }).execute();
+};

@@ -1,0 +1,16 @@
+import { compareText } from '../common/lists';
+import type { StageChange } from '../pnms/schema';
+import type { Note } from './schema';
+
+export type TimelineEntry = Note | StageChange;
+
+export const isNote = (entry: TimelineEntry): entry is Note => 'authorId' in entry;
+
+const timeOf = (entry: TimelineEntry) => (isNote(entry) ? entry.createdAt : entry.at);
+
+/** A PNM's notes and stage changes, newest first. */
+export const timelineOf = (
+  notes: readonly Note[],
+  moves: readonly StageChange[],
+): TimelineEntry[] =>
+  [...notes, ...moves].sort((a, b) => compareText(timeOf(b), timeOf(a)) || compareText(a.id, b.id));
