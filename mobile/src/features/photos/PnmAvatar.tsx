@@ -1,4 +1,13 @@
-import type { Pnm } from '@chapter/domain/pnms/schema';
-import type { ComponentType } from 'react';
+import { fullName, type Pnm } from '@chapter/domain/pnms/schema';
+import { Avatar } from '@/ui/Avatar';
+import { usePhoto } from './use-photo';
 
-export const PnmAvatar: ComponentType<{ pnm: Pnm; size?: number }> = () => null;
+interface PnmAvatarProps {
+  pnm: Pnm;
+  size?: number;
+  square?: boolean;
+}
+
+export function PnmAvatar({ pnm, ...look }: PnmAvatarProps) {
+  return <Avatar name={fullName(pnm)} source={usePhoto(pnm, 'thumbnail')} {...look} />;
+}
