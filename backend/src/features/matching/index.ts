@@ -1,3 +1,20 @@
+import { getMatches } from '@chapter/domain/matching/endpoints';
+import { matchesForPnm, type Match } from '@chapter/domain/matching/matches';
+import type { Member } from '@chapter/domain/members/schema';
 import type { Feature } from '../feature';
+import { requirePnm } from '../pnms/queries';
 
-export const matching: Feature = {};
+const byId = ({ person, ...ground }: Match<Member>) => ({ memberId: person.id, ...ground });
+
+export const matching: Feature = {
+  routes(api) {
+    api.read(getMatches, async ({ store, params }) => {
+      const pnm = await requirePnm(store, params.id);
+      const { matches, alsoInCommon } = matchesForPnm(pnm, {
+        members: await store.list('members'),
+        pnms: await store.list('pnms'),
+      });
+      return { matches: matches.map(byId), alsoInCommon: alsoInCommon.map(byId) };
+    });
+  },
+};

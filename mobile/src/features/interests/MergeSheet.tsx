@@ -1,0 +1,50 @@
+import { mergeInterests } from '@chapter/domain/interests/endpoints';
+import { typedMerge } from '@chapter/domain/interests/schema';
+import { completeInterest } from '@chapter/domain/interests/type-ahead';
+import { useClient } from '@/data/hooks';
+import { useFeedback } from '@/ui/feedback';
+import { Form } from '@/ui/form/Form';
+import { SubmitButton } from '@/ui/form/SubmitButton';
+import { TextField } from '@/ui/form/TextField';
+import { useForm } from '@/ui/form/use-form';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { useChapterInterests } from './use-chapter-interests';
+
+export function MergeSheet({ from, onClose }: { from: string; onClose(): void }) {
+  const client = useClient();
+  const { toast } = useFeedback();
+  const chapter = useChapterInterests();
+  const form = useForm({
+    schema: typedMerge,
+    initialValues: { from, to: '' },
+    async onSubmit(body) {
+      await client.call(mergeInterests, { body });
+      toast(`${from} is now ${body.to}`);
+      onClose();
+    },
+  });
+  const { to } = form.values;
+
+  return (
+    <Form form={form}>
+      <Sheet
+        visible
+        title={`Merge or rename ${from}`}
+        onClose={onClose}
+        actions={<SubmitButton label="Change it for everyone" />}
+      >
+        <TextField
+          name="to"
+          label="Read it as"
+          autoFocus
+          suggestions={completeInterest(to || from, { ...chapter, chosen: [from, to], limit: 5 })}
+        />
+        <Text variant="meta">
+          Everyone who lists {from} gets the new name, and so does anyone who types it later.
+          Profiles can’t be split again afterwards.
+        </Text>
+      </Sheet>
+    </Form>
+  );
+}
