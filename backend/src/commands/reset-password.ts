@@ -1,6 +1,15 @@
+import { withDatabase } from '../db/open';
+import { issueResetCode } from '../features/identities/passwords';
 import type { Settings } from '../settings';
 
-/** Gives the text to print. */
-export function resetPassword(_settings: Settings, email: string): Promise<string> {
-  return Promise.reject(new Error(`No reset link can be made for ${email}`));
+export async function resetPassword(
+  { database, publicUrl, port }: Settings,
+  email: string,
+): Promise<string> {
+  const code = await withDatabase(database, (db) =>
+    issueResetCode(db, new Date(), email.trim().toLowerCase()),
+  );
+  if (!code) throw new Error(`No account has the email ${email}`);
+  const link = `${publicUrl ?? `http://localhost:${port}`}/app/reset-password?code=${code}`;
+  return `Send this to ${email} only. It works once, within 24 hours:\n${link}`;
 }

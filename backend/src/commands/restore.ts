@@ -46,6 +46,7 @@ async function isBeingServed(db: Db, { kind }: DatabaseLocation): Promise<boolea
 /** Signs everyone out, and makes phones drop the data that the backup doesn't have. */
 async function outdateAccess(db: Db): Promise<void> {
   await db.deleteFrom('sessions').execute();
+  await db.deleteFrom('oneTimeCodes').execute();
   for (const { chapterId } of await db.selectFrom('heads').select('chapterId').execute()) {
     await db
       .updateTable('heads')

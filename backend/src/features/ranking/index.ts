@@ -1,3 +1,77 @@
+import { invalid } from '@chapter/domain/api/refusal';
+import { isCut } from '@chapter/domain/chapters/stages';
+import { rankerInput } from '@chapter/domain/ranking/candidates';
+import { acceptRanking, getSummary, sortPnms } from '@chapter/domain/ranking/endpoints';
+import { rankCandidates } from '@chapter/domain/ranking/rank';
+import { MAX_RANKED, TOO_MANY_TO_RANK } from '@chapter/domain/ranking/schema';
+import { builtInSummary } from '@chapter/domain/ranking/summary';
 import type { Feature } from '../feature';
+import { requirePnm, requirePnms } from '../pnms/queries';
+import { modelSummariser } from './model';
 
-export const ranking: Feature = {};
+export const ranking: Feature = {
+  routes(api, { settings, log }) {
+    const summarise = modelSummariser(settings.environment, () =>
+      log.warn('The model at AI_BASE_URL gave no summary'),
+    );
+
+    api.read(sortPnms, async ({ store, body: { weights, pnmIds } }) => {
+      const pnms = pnmIds
+        ? await requirePnms(store, pnmIds)
+        : (await store.list('pnms')).filter((pnm) => !isCut(pnm));
+      if (pnms.length > MAX_RANKED) throw invalid('pnmIds', TOO_MANY_TO_RANK);
+      const notes = await store.db
+        .selectFrom('notes')
+        .select(['authorId', 'pnmId', 'rating'])
+        .where('chapterId', '=', store.chapterId)
+        .execute();
+      return rankCandidates(
+        rankerInput(pnms, {
+          notes,
+          members: await store.list('members'),
+          attendance: await store.list('attendance'),
+        }),
+        weights,
+      );
+    });
+
+    api.write(acceptRanking, {
+      async apply({ tx, body: { ranks } }) {
+        const placings = new Map(
+          (
+            await requirePnms(
+              tx,
+              ranks.map(({ pnmId }) => pnmId),
+            )
+          ).map(({ id }) => [id, ranks.find(({ pnmId }) => pnmId === id)]),
+        );
+        // Ranks from different sorts can't be compared, so those outside this one are cleared.
+        await tx.update('pnms', {}, (pnm) => {
+          const { rank: aiRank = null, reason: aiReason = null } = placings.get(pnm.id) ?? {};
+          return aiRank === pnm.aiRank && aiReason === pnm.aiReason
+            ? pnm
+            : { ...pnm, aiRank, aiReason };
+        });
+        return placings.size;
+      },
+      answer: (_store, ranked) => ({ ranked }),
+    });
+
+    api.task(getSummary, async ({ read, params }) => {
+      const { pnm, notes, attendance } = await read(async (store) => {
+        const found = await requirePnm(store, params.id);
+        const about = { pnmId: found.id };
+        return {
+          pnm: found,
+          notes: await store.list('notes', about, 'createdAt'),
+          attendance: await store.list('attendance', about),
+        };
+      });
+      const written = notes.flatMap(({ text }) => text || []).reverse();
+      const text = written.length > 0 && (await summarise?.(written));
+      return text
+        ? { text, madeBy: 'model' as const }
+        : { text: builtInSummary(pnm, notes, attendance.length), madeBy: 'built-in' as const };
+    });
+  },
+};

@@ -1,0 +1,68 @@
+import type { Attendance } from '../attendance/schema';
+import { groupBy } from '../common/lists';
+import { inPlay, sharedCounts } from '../matching/people';
+import { jaccard } from '../matching/score';
+import { traitsOf } from '../matching/traits';
+import type { Member } from '../members/schema';
+import type { Note } from '../notes/schema';
+import type { Pnm } from '../pnms/schema';
+
+const BEST_MATCHES = 3;
+
+export interface Rating {
+  raterId: string;
+  pnmId: string;
+  stars: number;
+}
+
+/** All that the ranker learns of a PNM: no name, phone, email or photo. Null is "unknown". */
+export interface Candidate {
+  id: string;
+  gpa: number | null;
+  eventsAttended: number;
+  interestMatch: number | null;
+}
+
+export interface RankerInput {
+  candidates: Candidate[];
+  /** On every PNM, since each one tells how harsh its rater is. */
+  ratings: Rating[];
+  /** Events at which anyone was checked in. */
+  eventsHeld: number;
+}
+
+/** The mean of the PNM's three best scores with members who list interests. */
+function interestMatch(pnm: Pnm, members: readonly Member[]): number | null {
+  if (pnm.interests.length === 0 || members.length === 0) return null;
+  const best = [...sharedCounts(pnm, members)]
+    .map(([member, count]) => jaccard(count, traitsOf(pnm), traitsOf(member)))
+    .sort((a, b) => b - a)
+    .slice(0, BEST_MATCHES);
+  return best.reduce((sum, score) => sum + score, 0) / Math.min(BEST_MATCHES, members.length);
+}
+
+interface Records {
+  members: readonly Member[];
+  notes: readonly Pick<Note, 'authorId' | 'pnmId' | 'rating'>[];
+  attendance: readonly Pick<Attendance, 'eventId' | 'pnmId'>[];
+}
+
+export function rankerInput(
+  pnms: readonly Pnm[],
+  { members, notes, attendance }: Records,
+): RankerInput {
+  const listing = inPlay({ members, pnms }).members.filter(({ interests }) => interests.length > 0);
+  const checkIns = groupBy(attendance, ({ pnmId }) => pnmId);
+  return {
+    candidates: pnms.map((pnm) => ({
+      id: pnm.id,
+      gpa: pnm.gpa,
+      eventsAttended: checkIns.get(pnm.id)?.length ?? 0,
+      interestMatch: interestMatch(pnm, listing),
+    })),
+    ratings: notes.flatMap(({ authorId, pnmId, rating }) =>
+      rating ? { raterId: authorId, pnmId, stars: rating } : [],
+    ),
+    eventsHeld: new Set(attendance.map(({ eventId }) => eventId)).size,
+  };
+}
