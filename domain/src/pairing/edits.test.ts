@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { lockPair, mergePairs, swapPair } from './edits';
+import { lockPair, mergePairs, swapPair, swapsOpenTo } from './edits';
 import { aProblem, named } from './testing/problems';
 
 const pair = (rotation: number, pnmId: string, memberId: string, locked = false) => ({
@@ -54,4 +54,12 @@ it("gives a merged PNM's pairs to the survivor where they don't clash", () => {
     pair(1, 'ava', 'kai'),
   ];
   expect(named(mergePairs(pairs, 'old', 'ava'))).toEqual(['1 ava kai', '3 ava max']);
+});
+
+it('offers only the swaps that would be accepted', () => {
+  expect(swapsOpenTo(plan, 1, 'ava', [])).toEqual([
+    exchange,
+    { rotation: 1, pnmId: 'ava', memberId: 'max' },
+  ]);
+  expect(swapsOpenTo(plan, 1, 'ava', [{ pnmId: 'ava', memberId: 'max' }])).toEqual([exchange]);
 });

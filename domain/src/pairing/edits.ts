@@ -18,7 +18,7 @@ export function lockPair(plan: Plan, wanted: DraftPair): Plan {
 }
 
 /** The hard rule that the swap would break, in words, or null where it breaks none. */
-export function swapObstacle(seating: Seating, swap: PairSwap): string | null {
+function swapObstacle(seating: Seating, swap: PairSwap): string | null {
   const { rotation, pnmId, memberId, forPnmId } = swap;
   const mine = seating.pairOf(rotation, pnmId);
   const theirs = forPnmId === undefined ? undefined : seating.pairOf(rotation, forPnmId);
@@ -34,6 +34,23 @@ export function swapObstacle(seating: Seating, swap: PairSwap): string | null {
   }
   if (!theirs && !seating.hasRoom(rotation, memberId)) return 'That active has no room left';
   return null;
+}
+
+/** Every free place and every exchange that the hard rules allow a PNM in a rotation. */
+export function swapsOpenTo(
+  plan: Plan,
+  rotation: number,
+  pnmId: string,
+  dontPairs: readonly Couple[],
+): PairSwap[] {
+  const seating = new Seating(plan, dontPairs);
+  return plan.memberIds
+    .flatMap((memberId): PairSwap[] => {
+      const move = { rotation, pnmId, memberId };
+      const theirs = [...seating.pairsWith(rotation, memberId)];
+      return [move, ...theirs.map((pair) => ({ ...move, forPnmId: pair.pnmId }))];
+    })
+    .filter((swap) => !swapObstacle(seating, swap));
 }
 
 /** The chosen pair is locked, so that running the plan again keeps the chair's choice. */

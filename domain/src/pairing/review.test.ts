@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { aMember, aPnm } from '../matching/testing/people';
+import { aMember, anEvent, aPnm } from '../matching/testing/people';
 import type { Problem } from './fit';
-import { explainPairs, pairsFor, UNPAIRED_REASONS, unpairedIn } from './review';
+import { eventInHand, explainPairs, pairsFor, UNPAIRED_REASONS, unpairedIn } from './review';
 import { planAsTable, planAsText } from './share';
 import { solve } from './solve';
 import { aProblem } from './testing/problems';
@@ -61,4 +61,21 @@ it('hides from an active a published pair that they have since ruled out', () =>
   };
   expect(pairsFor('Kai', published, [])).toEqual([pairs[2], pairs[0]]);
   expect(pairsFor('Kai', published, [{ pnmId: 'Ava', memberId: 'Kai' }])).toEqual([pairs[2]]);
+});
+
+it.each([
+  ['06T12', 'wednesday'],
+  ['06T23', 'wednesday'],
+  ['07T08', 'thursday'],
+  ['08T12', undefined],
+])('on the %s the event in hand is %s', (time, id) => {
+  const events = [
+    anEvent({
+      id: 'thursday',
+      startAt: '2027-01-07T10:00:00.000Z',
+      endAt: '2027-01-07T12:00:00.000Z',
+    }),
+    anEvent({ id: 'wednesday' }),
+  ];
+  expect(eventInHand(events, Date.parse(`2027-01-${time}:00:00Z`))?.id).toBe(id);
 });

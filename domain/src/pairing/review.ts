@@ -1,3 +1,5 @@
+import { compareText } from '../common/lists';
+import type { RushEvent } from '../events/schema';
 import { commonGroundOf, talkingPoints, type CommonGround } from '../matching/common-ground';
 import { coupleKey } from '../matching/met';
 import { inPlay, type People } from '../matching/people';
@@ -82,4 +84,18 @@ export function pairsFor(
   return pairs
     .filter((pair) => pair.memberId === memberId && !barred.has(coupleKey(pair)))
     .sort((a, b) => a.rotation - b.rotation);
+}
+
+/** Notes are written on the way home, so an event's PNMs stay at hand for a while after it. */
+const AFTERWARDS_MS = 12 * 3_600_000;
+const SOON_MS = 3 * 3_600_000;
+
+/** The event whose pairs a member needs now: one just ended, until the next is about to start. */
+export function eventInHand(events: readonly RushEvent[], now: number): RushEvent | undefined {
+  const byEnd = [...events].sort((a, b) => compareText(a.endAt, b.endAt));
+  const startsSoon = ({ startAt }: RushEvent) => Date.parse(startAt) - now < SOON_MS;
+  const next = byEnd.find(({ endAt }) => Date.parse(endAt) > now);
+  const last = byEnd.filter(({ endAt }) => Date.parse(endAt) <= now).at(-1);
+  const justEnded = last && now - Date.parse(last.endAt) < AFTERWARDS_MS;
+  return justEnded && !(next && startsSoon(next)) ? last : next;
 }

@@ -46,6 +46,15 @@ export const pairingDraft = plan.extend({
 });
 export type PairingDraft = z.infer<typeof pairingDraft>;
 
+/** A draft with each pair's reason, and each unpaired PNM's. */
+export const reviewedDraft = pairingDraft.extend({
+  pairs: z.array(
+    draftPair.extend({ score: z.number(), shared: z.array(z.string()), reason: z.string() }),
+  ),
+  unpaired: z.array(z.object({ rotation: z.number(), pnmId: z.string(), reason: z.string() })),
+});
+export type ReviewedDraft = z.infer<typeof reviewedDraft>;
+
 /** What the chapter sees: pairs alone, since a reason could give away a "don't pair". */
 export const publishedPlan = z.object({
   id: z.string(),

@@ -41,11 +41,7 @@ export function upToDate<Kept extends Plan>(
 ): Kept {
   const known = new Set(idsOn(inPlay));
   const kept = keepPeople(plan, (id) => known.has(id));
-  return {
-    ...kept,
-    absentIds: plan.absentIds.filter((id) => known.has(id)),
-    pairs: new Seating(kept, dontPairs).pairs(),
-  };
+  return { ...kept, pairs: new Seating(kept, dontPairs).pairs() };
 }
 
 /** A plan ready to be solved: its people, its settings, and the earlier plan's locks. */

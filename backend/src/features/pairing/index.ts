@@ -1,3 +1,14 @@
 import type { Feature } from '../feature';
+import { planRoutes } from './plan-routes';
+import { reactions } from './reactions';
+import { dontPairRoutes, teamRoutes } from './rule-routes';
 
-export const pairing: Feature = {};
+export const pairing: Feature = {
+  reactions,
+
+  routes(api) {
+    planRoutes(api);
+    dontPairRoutes(api);
+    teamRoutes(api);
+  },
+};

@@ -1,0 +1,134 @@
+import { conflict, notFound } from '@chapter/domain/api/refusal';
+import { isCut } from '@chapter/domain/chapters/stages';
+import { lockPair, swapPair } from '@chapter/domain/pairing/edits';
+import {
+  exportPlan,
+  getDraft,
+  getPublishedPlan,
+  lockInPlan,
+  makePlan,
+  publishPlan,
+  repairPlan,
+  swapInPlan,
+  undoInPlan,
+  unpublishPlan,
+} from '@chapter/domain/pairing/endpoints';
+import { explainPairs } from '@chapter/domain/pairing/review';
+import type { Plan } from '@chapter/domain/pairing/schema';
+import { changePeople, startPlan } from '@chapter/domain/pairing/setup';
+import { planAsTable } from '@chapter/domain/pairing/share';
+import { MEDIA_TYPES } from '@chapter/domain/spreadsheets/schema';
+import type { Api } from '../../http/api';
+import { theId, theRow } from '../../http/handlers';
+import type { Writer } from '../../store/writer';
+import { requireMembers } from '../members/queries';
+import { requirePnms } from '../pnms/queries';
+import { openDraft, reviewDraft, saveDraft, undoDraft, type Desk } from './drafts';
+import { readProblem } from './problems';
+import { Solver, type Job } from './solver';
+
+function solvingRoutes(api: Api): void {
+  const solver = new Solver();
+  api.app.addHook('onClose', () => solver.stop());
+
+  /** Solves between the read and the write, so that no transaction waits for it. */
+  async function solved(
+    kind: Job['kind'],
+    eventId: string,
+    { problem, basedOn }: Awaited<ReturnType<typeof readProblem>>,
+  ) {
+    const plan = { ...problem.plan, pairs: await solver.run({ kind, problem }) };
+    return {
+      apply: ({ tx }: { tx: Writer }) => saveDraft(tx, eventId, plan, basedOn),
+      answer: reviewDraft,
+    };
+  }
+
+  api.task(makePlan, async ({ params, body, read, write }) => {
+    const work = await read(async (store) => {
+      await requireMembers(store, body.memberIds);
+      const named = body.pnmIds && (await requirePnms(store, body.pnmIds));
+      const pnmIds = named?.filter((pnm) => !isCut(pnm)).map(({ id }) => id);
+      return readProblem(store, params.id, ({ listed, earlier }) =>
+        startPlan({ ...body, pnmIds }, listed, earlier),
+      );
+    });
+    return write(await solved('solve', params.id, work));
+  });
+
+  api.task(repairPlan, async ({ params, body, read, write }) => {
+    const work = await read((store) =>
+      readProblem(store, params.id, ({ earlier, ...rolls }) => {
+        if (!earlier) throw notFound('pairing plan');
+        return changePeople(earlier, body, rolls);
+      }),
+    );
+    return write(await solved('repair', params.id, work));
+  });
+}
+
+async function editDraft(tx: Writer, eventId: string, edit: (desk: Desk) => Plan): Promise<string> {
+  const desk = await openDraft(tx, eventId);
+  return saveDraft(tx, eventId, edit(desk), desk.draft.revision);
+}
+
+export function planRoutes(api: Api): void {
+  solvingRoutes(api);
+
+  api.read(getDraft, ({ store, params }) => reviewDraft(store, params.id));
+
+  api.write(swapInPlan, {
+    apply: ({ tx, params, body }) =>
+      editDraft(tx, params.id, ({ draft, dontPairs }) => swapPair(draft, body, dontPairs)),
+    answer: reviewDraft,
+  });
+
+  api.write(lockInPlan, {
+    apply: ({ tx, params, body }) => editDraft(tx, params.id, ({ draft }) => lockPair(draft, body)),
+    answer: reviewDraft,
+  });
+
+  api.write(undoInPlan, {
+    apply: ({ tx, params }) => undoDraft(tx, params.id),
+    answer: reviewDraft,
+  });
+
+  api.write(publishPlan, {
+    async apply({ tx, actor, params }) {
+      const { id, settings, pairs } = (await openDraft(tx, params.id)).draft;
+      if (pairs.length === 0) throw conflict('empty_plan', 'The plan has no pairs to publish');
+      await tx.save('pairingPlans', [
+        {
+          id,
+          eventId: id,
+          rotations: settings.rotations,
+          pairs: pairs.map(({ locked, ...pair }) => pair),
+          publishedBy: actor.id,
+          publishedAt: tx.now,
+        },
+      ]);
+      return id;
+    },
+    answer: theRow('pairingPlans'),
+  });
+
+  api.read(getPublishedPlan, ({ store, params }) => store.get('pairingPlans', params.id));
+
+  api.write(unpublishPlan, {
+    async apply({ tx, params }) {
+      const { id } = await tx.get('pairingPlans', params.id);
+      await tx.remove('pairingPlans', { id });
+      return id;
+    },
+    answer: theId,
+  });
+
+  api.task(exportPlan, async ({ params, reply, read }) => {
+    const desk = await read((store) => openDraft(store, params.id));
+    const { writeSpreadsheet } = await import('../spreadsheets/write-file');
+    reply
+      .type(MEDIA_TYPES.csv)
+      .header('content-disposition', 'attachment; filename="pairings.csv"');
+    return writeSpreadsheet(planAsTable(explainPairs(desk.draft.pairs, desk)), 'csv');
+  });
+}
