@@ -1,3 +1,17 @@
+import { useRows } from '@/data/hooks';
+import { useNavigator } from '@/navigation/use-navigator';
+import { IconButton } from '@/ui/IconButton';
+import { useUnreadCount } from './read-marks';
+
 export function ChatButton() {
-  return null;
+  const { navigate } = useNavigator();
+  const unread = useUnreadCount(useRows('messages'));
+  return (
+    <IconButton
+      icon="chatbubbles-outline"
+      label="Chat"
+      badge={unread}
+      onPress={() => navigate('Chat')}
+    />
+  );
 }

@@ -1,0 +1,79 @@
+import { fullName } from '@chapter/domain/pnms/schema';
+import { useState } from 'react';
+import * as z from 'zod';
+import { messageOf } from '@/data/errors';
+import { useClient, useRow, useStored } from '@/data/hooks';
+import { Chip } from '@/ui/Chip';
+import { ErrorLine } from '@/ui/form/Labelled';
+import { MessageBox } from '@/ui/form/MessageBox';
+import { IconButton } from '@/ui/IconButton';
+import { Inline, Stack } from '@/ui/Layout';
+import { MentionSheet } from './MentionSheet';
+
+const draftSchema = z.object({ text: z.string(), pnmId: z.string().optional() });
+const BLANK: z.infer<typeof draftSchema> = { text: '' };
+
+export function Composer({ channelId, onSent }: { channelId: string; onSent: () => void }) {
+  const client = useClient();
+  const [draft, setDraft] = useStored(`chat.draft.${channelId}`, draftSchema, BLANK);
+  const mentioned = useRow('pnms', draft.pnmId);
+  const [picking, setPicking] = useState(false);
+  const [error, setError] = useState<string>();
+  const isBlank = draft.text.trim() === '';
+
+  async function send() {
+    if (isBlank) return;
+    // Emptied first, so that a second press sends nothing and typing can go straight on.
+    setDraft(undefined);
+    setError(undefined);
+    try {
+      await client.queue('sendMessage', {
+        channelId,
+        text: draft.text,
+        mentionPnmId: mentioned?.id,
+      });
+      onSent();
+    } catch (failure) {
+      setDraft(draft);
+      setError(messageOf(failure));
+    }
+  }
+
+  return (
+    <Stack gap="xs" grow>
+      {error ? <ErrorLine message={error} /> : null}
+      {mentioned && (
+        <Inline>
+          <Chip
+            icon="at"
+            label={fullName(mentioned)}
+            onRemove={() => setDraft({ text: draft.text })}
+          />
+        </Inline>
+      )}
+      <Inline gap="xs" align="flex-end">
+        <IconButton icon="at" label="Mention a PNM" onPress={() => setPicking(true)} />
+        <MessageBox
+          label="Message"
+          value={draft.text}
+          onChangeText={(text) => setDraft({ ...draft, text })}
+          onSend={send}
+        />
+        <IconButton
+          icon="send"
+          label="Send"
+          variant="primary"
+          repeatable
+          disabled={isBlank}
+          onPress={send}
+        />
+      </Inline>
+      {picking && (
+        <MentionSheet
+          onPick={(pnmId) => setDraft({ ...draft, pnmId })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Stack>
+  );
+}
