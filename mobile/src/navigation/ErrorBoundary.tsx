@@ -1,4 +1,5 @@
 import { Component, type ReactNode } from 'react';
+import { reportCrash } from '@/device/crash-reports';
 import { ErrorState } from '@/ui/ErrorState';
 import { Page } from '@/ui/Page';
 
@@ -13,6 +14,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boole
 
   static getDerivedStateFromError() {
     return { failed: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    reportCrash(error);
   }
 
   override render() {
