@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { ChatButton } from '@/features/chat/ChatButton';
+import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { useNavigator } from '@/navigation/use-navigator';
 import { IconButton } from '@/ui/IconButton';
 
@@ -11,7 +12,8 @@ export function HeaderTray() {
       {name !== 'Search' && (
         <IconButton icon="search" label="Search" onPress={() => navigate('Search')} />
       )}
-      <ChatButton />
+      {name !== 'Chat' && <ChatButton />}
+      {name === 'Home' && <NotificationBell />}
     </>
   );
 }

@@ -1,3 +1,4 @@
-import type { Migration } from './parts';
+import { chapterTable, type Migration } from './parts';
 
-export const notifications: Migration = () => Promise.resolve();
+export const notifications: Migration = (schema) =>
+  chapterTable(schema, 'notificationStates', { switches: 'json', seenIds: 'json' }).execute();
