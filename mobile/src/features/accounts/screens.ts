@@ -1,3 +1,4 @@
 import type { Screens } from '@/navigation/screen';
+import { SignIn } from './SignIn';
 
-export const screens: Screens = {};
+export const screens: Screens = { SignIn: { component: SignIn } };
