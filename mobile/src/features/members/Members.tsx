@@ -1,0 +1,59 @@
+import { ROLES } from '@chapter/domain/members/roles';
+import type { Member } from '@chapter/domain/members/schema';
+import { searchBy } from '@chapter/domain/search/words';
+import { useMemo, useState } from 'react';
+import { useMembers } from '@/data/hooks';
+import { useNavigator } from '@/navigation/use-navigator';
+import { EmptyState } from '@/ui/EmptyState';
+import { Fab } from '@/ui/Fab';
+import { plural } from '@/ui/format';
+import { List } from '@/ui/List';
+import { Page } from '@/ui/Page';
+import { SearchField } from '@/ui/SearchField';
+import { MemberRow } from './MemberRow';
+import { ROLE_LOOKS } from './role-looks';
+
+const keyOf = ({ id }: Member) => id;
+const textOf = ({ displayName, interests }: Member) => [displayName, ...interests].join(' ');
+
+export function Members() {
+  const members = useMembers();
+  const { navigate } = useNavigator();
+  const [query, setQuery] = useState('');
+  const sections = useMemo(() => {
+    const found = searchBy(members, query, textOf);
+    return ROLES.map((role) => ({
+      title: `${ROLE_LOOKS[role].label}s`,
+      items: found.filter((member) => member.role === role),
+    }));
+  }, [members, query]);
+
+  return (
+    <Page
+      title="Members"
+      subtitle={plural(members.length, 'member')}
+      scroll={false}
+      toolbar={
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder="Search names or interests"
+        />
+      }
+      fab={<Fab label="Invite" icon="person-add" onPress={() => navigate('Invite')} />}
+    >
+      <List
+        sections={sections}
+        keyOf={keyOf}
+        renderItem={(member) => <MemberRow member={member} />}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title="No one matches"
+            message="Try another name or interest."
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,33 @@
+import { removeMember } from '@chapter/domain/members/endpoints';
+import type { Member } from '@chapter/domain/members/schema';
+import { useClient } from '@/data/hooks';
+import { useNavigator } from '@/navigation/use-navigator';
+import { Button } from '@/ui/Button';
+import { useFeedback } from '@/ui/feedback';
+
+export function RemoveMember({ member: { id, displayName } }: { member: Member }) {
+  const client = useClient();
+  const { goBack } = useNavigator();
+  const { confirm, attempt } = useFeedback();
+
+  async function remove() {
+    const confirmed = await confirm({
+      title: `Remove ${displayName}?`,
+      message:
+        'They lose access at once. Their notes and ballots stay. Make a new invite code too if they should not rejoin.',
+      action: 'Remove',
+      danger: true,
+    });
+    const call = () => client.call(removeMember, { params: { id } });
+    if (confirmed && (await attempt(call, `${displayName} was removed`))) goBack();
+  }
+
+  return (
+    <Button
+      label="Remove from chapter"
+      icon="person-remove-outline"
+      variant="danger"
+      onPress={remove}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { TaskClock } from '@chapter/domain/tasks/groups';
+import { memo, useDeferredValue, useState } from 'react';
+import { EventLine } from '@/features/events/EventLine';
+import { MemberRow } from '@/features/members/MemberRow';
+import { PnmRow } from '@/features/pnms/PnmRow';
+import { useTaskClock } from '@/features/tasks/task-clock';
+import { TaskRow } from '@/features/tasks/TaskRow';
+import { EmptyState } from '@/ui/EmptyState';
+import { joinFacts } from '@/ui/format';
+import { List } from '@/ui/List';
+import { Page } from '@/ui/Page';
+import { SearchField } from '@/ui/SearchField';
+import { useResults, type Result } from './use-results';
+
+const keyOf = ({ row }: Result) => row.id;
+
+export function Search() {
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const clock = useTaskClock();
+  return (
+    <Page
+      title="Search"
+      scroll={false}
+      toolbar={
+        <SearchField
+          value={typed}
+          onChangeText={setTyped}
+          placeholder="Search the chapter"
+          autoFocus
+        />
+      }
+    >
+      <List
+        sections={useResults(query)}
+        keyOf={keyOf}
+        renderItem={(result) => <ResultRow {...result} clock={clock} />}
+        empty={
+          query ? (
+            <EmptyState
+              icon="search-outline"
+              title="Nothing found"
+              message="Check the spelling, or try fewer letters."
+            />
+          ) : (
+            <EmptyState
+              icon="search-outline"
+              title="Find anyone or anything"
+              message="PNMs, events, tasks and members. A PNM's number, phone or email works too."
+            />
+          )
+        }
+      />
+    </Page>
+  );
+}
+
+const ResultRow = memo(function ResultRow({ kind, row, clock }: Result & { clock: TaskClock }) {
+  switch (kind) {
+    case 'pnm':
+      return <PnmRow card pnm={row} subtitle={joinFacts(row.stage, row.major, row.hometown)} />;
+    case 'event':
+      return <EventLine event={row} />;
+    case 'task':
+      return <TaskRow task={row} clock={clock} />;
+    case 'member':
+      return <MemberRow member={row} />;
+  }
+});
