@@ -8,6 +8,7 @@ import { screens as duplicates } from '@/features/duplicates/screens';
 import { screens as events } from '@/features/events/screens';
 import { screens as forms } from '@/features/forms/screens';
 import { screens as home } from '@/features/home/screens';
+import { screens as identities } from '@/features/identities/screens';
 import { screens as interests } from '@/features/interests/screens';
 import { screens as matching } from '@/features/matching/screens';
 import { screens as members } from '@/features/members/screens';
@@ -37,6 +38,7 @@ const declared = [
   events,
   forms,
   home,
+  identities,
   interests,
   matching,
   members,

@@ -1,3 +1,9 @@
 import type { Screens } from '@/navigation/screen';
 
-export const screens: Screens = {};
+export const screens: Screens = {
+  Ranking: {
+    permission: 'rankPnms',
+    hideTabBar: true,
+    load: () => import('./Ranking').then((file) => file.Ranking),
+  },
+};
