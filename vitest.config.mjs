@@ -13,9 +13,10 @@ export default defineConfig({
     expect: { poll: { timeout: 10_000, interval: 10 } },
     projects: [
       project('domain', 'domain'),
-      project('sqlite', 'backend'),
+      project('sqlite', 'backend', { exclude: ['**/node_modules/**', '**/*.postgres.test.ts'] }),
       project('postgres', 'backend', { globalSetup: 'backend/testing/postgres-setup.ts' }),
       project('client', 'mobile/src'),
+      project('package', 'e2e'),
     ],
   },
 });

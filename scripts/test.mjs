@@ -17,10 +17,12 @@ run('npm run lint');
 run('npm run types');
 buildBackend();
 buildWebApp();
-run(`npx vitest run --reporter=dot${hasPostgres ? '' : ' --project "!postgres"'}`);
+const projects = ['domain', 'sqlite', 'client', ...(hasPostgres ? ['postgres'] : [])];
+run(`npx vitest run --reporter=dot ${projects.map((name) => `--project ${name}`).join(' ')}`);
 run('npm test -w mobile');
 run('npm run build:phones -w mobile');
 if (hasChromium) run('npm test -w e2e');
+run('npx vitest run --project package');
 
 console.log(
   missing ? `\nPassed, but the tests that need ${missing} did not run.` : '\nEverything passed.',
