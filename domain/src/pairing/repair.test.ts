@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import type { Problem } from './fit';
+import { hasFillableGap } from './make-room';
 import type { PeopleChange } from './schema';
 import { changePeople } from './setup';
 import { repair, solve } from './solve';
@@ -37,6 +38,7 @@ it('seats a walk-in with as few moves as brute force needs', () => {
       const most = Math.max(...ways.map(({ length }) => length));
       const repaired = repair(before);
       expect(repaired).toHaveLength(most);
+      expect(hasFillableGap(before.plan, before.dontPairs)).toBe(most > pairs.length);
       if (pairs.length === problem.pnms.length - 1) {
         expect(moves(repaired)).toBe(
           Math.min(...ways.filter(({ length }) => length === most).map(moves)),

@@ -95,7 +95,7 @@ export function PlanEditor({ event, desk }: { event: RushEvent; desk: Desk }) {
         header={
           <>
             <PlanSummary draft={draft} seats={seats} />
-            <PlanNotices event={event} desk={desk} seats={seats} />
+            <PlanNotices event={event} desk={desk} />
             {searchable && (
               <SearchField
                 value={query}

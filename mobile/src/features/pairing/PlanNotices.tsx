@@ -1,5 +1,5 @@
 import type { RushEvent } from '@chapter/domain/events/schema';
-import { UNPAIRED_REASONS } from '@chapter/domain/pairing/review';
+import { hasFillableGap } from '@chapter/domain/pairing/make-room';
 import { driftFrom, rollOf } from '@chapter/domain/pairing/setup';
 import { fullName } from '@chapter/domain/pnms/schema';
 import { useMemo } from 'react';
@@ -8,22 +8,16 @@ import { Notice } from '@/ui/Notice';
 import { whoCounts } from './describe';
 import { useListed, type Desk } from './use-plan';
 import { usePlanActions } from './use-plan-actions';
-import type { Seat } from './use-seats';
-
-interface PlanNoticesProps {
-  event: RushEvent;
-  desk: Desk;
-  seats: readonly Seat[];
-}
 
 /** Where the plan and the room have come apart, each with the one tap that mends it. */
-export function PlanNotices({ event, desk, seats }: PlanNoticesProps) {
+export function PlanNotices({ event, desk }: { event: RushEvent; desk: Desk }) {
   const { repair } = usePlanActions(event.id);
   const listed = useListed(event);
   const { arrivedIds, absentIds } = useMemo(
     () => driftFrom(desk.draft, rollOf(listed)),
     [desk, listed],
   );
+  const fillable = useMemo(() => hasFillableGap(desk.draft, desk.dontPairs), [desk]);
 
   function namesOf(ids: string[]) {
     const wanted = new Set(ids);
@@ -51,10 +45,10 @@ export function PlanNotices({ event, desk, seats }: PlanNoticesProps) {
           actions={[{ label: 'Take out of the plan', onPress: () => repair({ absentIds }) }]}
         />
       )}
-      {seats.some(({ reason }) => reason === UNPAIRED_REASONS.waiting) && (
+      {fillable && (
         <Notice
           tone="warning"
-          message="Some PNMs lost their active, and others have room."
+          message="There is room for a PNM who has no active."
           actions={[{ label: 'Fill the gaps', onPress: () => repair({}) }]}
         />
       )}

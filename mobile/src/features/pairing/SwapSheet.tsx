@@ -34,7 +34,7 @@ export function SwapSheet({
         id: `${swap.memberId} ${swap.forPnmId}`,
         title: member.displayName,
         subtitle: joinFacts(
-          swap.forPnmId ? `For ${names.get(swap.forPnmId)}` : 'Has room',
+          swap.forPnmId ? `Swap with ${names.get(swap.forPnmId)}` : 'Has room',
           reasonFrom(ground),
         ),
         leading: <ScoreRing value={ground.score} label="Match" size={40} />,
