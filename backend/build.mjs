@@ -8,7 +8,7 @@ const { version, dependencies } = JSON.parse(
 rmSync(new URL('dist', import.meta.url), { recursive: true, force: true });
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/cli.ts', 'src/features/*/*.worker.ts'],
+  entryPoints: ['src/cli.ts', 'src/features/**/*.worker.ts'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
