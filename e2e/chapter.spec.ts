@@ -93,7 +93,7 @@ test("the next user of a phone gets none of the last one's data or queue", async
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(page.getByText('No PNMs yet')).toBeVisible();
   expect(await storedText(page)).not.toMatch(/Rivers|Print name tags/);
-  expect(await active.get('/tasks')).toMatchObject([{ status: 'open' }]);
+  expect(await chapter.admin.get('/tasks')).toMatchObject([{ status: 'open' }]);
 });
 
 test("removing a member wipes the chapter from that member's device", async ({ chapter, open }) => {

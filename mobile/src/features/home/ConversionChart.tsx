@@ -28,7 +28,7 @@ export function ConversionChart() {
   return (
     <Section title="Conversion" icon="funnel">
       <Card>
-        <Text variant="meta">Everyone who got as far as each stage, of {plural(total, 'PNM')}</Text>
+        <Text variant="meta">How far the {plural(total, 'PNM')} ever got</Text>
         {steps.map(({ stage, reached }) => bar(stage, reached, `reached ${stage}`))}
         <Divider />
         {bar(CUT, cut, 'cut')}
