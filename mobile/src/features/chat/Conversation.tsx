@@ -12,6 +12,7 @@ import { List, type ListEntry } from '@/ui/List';
 import { Meta } from '@/ui/Meta';
 import { Page } from '@/ui/Page';
 import { Text } from '@/ui/Text';
+import { useHeldWhileCovered } from '@/ui/use-held-while-covered';
 import { Composer } from './Composer';
 import { DeleteChannelButton } from './DeleteChannelButton';
 import { MessageBubble } from './MessageBubble';
@@ -62,13 +63,15 @@ function OpenChannel({ channel }: { channel: Channel }) {
   const list = useRef<FlashListRef<ListEntry<Line>>>(null);
   useMarkRead(id, messages, useIsShowing());
 
-  const lines = useMemo(
-    () =>
-      messages.map((message, index) => ({
-        message,
-        dated: opensExchange(message, messages[index - 1]),
-      })),
-    [messages],
+  const lines = useHeldWhileCovered(
+    useMemo(
+      () =>
+        messages.map((message, index) => ({
+          message,
+          dated: opensExchange(message, messages[index - 1]),
+        })),
+      [messages],
+    ),
   );
 
   const older = hasOlder && (
