@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { DEFAULT_PNM_STAGES } from '../chapters/stages';
-import { outcomeOf, stageAfter } from './rules';
+import { idInVote, majorityOf, nextUndecided, outcomeOf, stageAfter } from './rules';
 
 test.each([
   [2, 1, 1, 'pass'],
@@ -33,3 +33,18 @@ test.each([
     expect(stageAfter(vote, { id: 'a', stage }, DEFAULT_PNM_STAGES)).toBe(expected);
   },
 );
+
+test('a majority is more than half', () => {
+  expect([1, 2, 3, 150].map(majorityOf)).toEqual([1, 2, 2, 76]);
+});
+
+test('a merged PNM is found in a vote under a former id', () => {
+  expect(idInVote({ pnmIds: ['old'] }, { id: 'new', formerIds: ['old'] })).toBe('old');
+  expect(idInVote({ pnmIds: ['other'] }, { id: 'new', formerIds: ['old'] })).toBeUndefined();
+});
+
+test('the next undecided PNM wraps round, and is never the one showing', () => {
+  expect(nextUndecided(['a', 'b', 'c'], new Set(['a']))).toBe('b');
+  expect(nextUndecided(['a', 'b', 'c'], new Set(['a']), 'c')).toBe('b');
+  expect(nextUndecided(['a', 'b', 'c'], new Set(['a', 'b']), 'c')).toBeUndefined();
+});

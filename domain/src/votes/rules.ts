@@ -56,3 +56,22 @@ export function withoutPnms(vote: Vote, removed: ReadonlySet<string>): Vote {
     outcome: kept(vote.outcome),
   };
 }
+
+export const majorityOf = (members: number): number => Math.floor(members / 2) + 1;
+
+/** A vote closed before a merge still names the PNM by the id they had then. */
+export function idInVote(vote: Vote, pnm: Pick<Pnm, 'id' | 'formerIds'>): string | undefined {
+  return [pnm.id, ...pnm.formerIds].find((id) => vote.pnmIds.includes(id));
+}
+
+/** The next PNM after `from` with no ballot yet, wrapping round to those who were skipped. */
+export function nextUndecided(
+  pnmIds: readonly string[],
+  decided: Pick<ReadonlySet<string>, 'has'>,
+  from?: string,
+): string | undefined {
+  const at = from === undefined ? -1 : pnmIds.indexOf(from);
+  return [...pnmIds.slice(at + 1), ...pnmIds.slice(0, Math.max(at, 0))].find(
+    (id) => !decided.has(id),
+  );
+}

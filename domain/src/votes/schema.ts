@@ -48,6 +48,7 @@ export const ballot = z.object({
   castAt: z.string(),
 });
 export type Ballot = z.infer<typeof ballot>;
+export type Choice = Ballot['choice'];
 
 export const voteCollections = {
   votes: collection('vote', vote),
