@@ -40,7 +40,7 @@ test('acceptance 4: notes rated 4 and 5 average 4.50, live on both devices', asy
 }) => {
   const path = `pnms/${(await chapter.addPnm()).id}`;
   const [casey, elena] = [await open(chapter.active, path), await open(chapter.exec, path)];
-  await expect(elena.getByText('Not rated yet')).toBeVisible();
+  await expect(elena.getByText('Not rated yet', { exact: true })).toBeVisible();
   await writeNote(casey, 4, 'Easy to talk to');
   await expect(elena.getByRole('article')).toContainText(['Easy to talk to']);
   await writeNote(elena, 5, '');
