@@ -9,6 +9,7 @@ import { Limits } from './http/limits';
 import { localBus, type Bus } from './live/bus';
 import { postgresBus } from './live/postgres-bus';
 import type { Settings } from './settings';
+import { Listings } from './store/listings';
 import type { Reactions } from './store/reactions';
 import { writePath, type Write } from './store/write';
 
@@ -23,6 +24,7 @@ export interface Services extends Required<Overrides> {
   db: Db;
   bus: Bus;
   write: Write;
+  listings: Listings;
   limits: Limits;
   tokens: AccessTokens;
   log: FastifyBaseLogger;
@@ -51,6 +53,7 @@ export async function openServices(
     passwordCost,
     log: app.log,
     write: writePath(db, bus, clock, reactions),
+    listings: new Listings(),
     limits: new Limits(db, clock),
     tokens: accessTokens(await storedSecret(db, 'access tokens'), clock),
     every(milliseconds, job) {

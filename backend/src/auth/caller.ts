@@ -1,5 +1,6 @@
 import { forbidden, Refusal } from '@chapter/domain/api/refusal';
 import { can, type Actor, type Permission } from '@chapter/domain/members/roles';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { Head } from '../store/change-log';
 import { signedOut } from './access-tokens';
@@ -21,23 +22,24 @@ export async function findCallers(
   db: Db,
   sessionIds: readonly string[],
 ): Promise<Map<string, Caller>> {
-  const rows = await db
-    .selectFrom('sessions')
-    .leftJoin('members', (join) =>
-      join.onRef('members.userId', '=', 'sessions.userId').on('members.leftAt', 'is', null),
-    )
-    .leftJoin('heads', 'heads.chapterId', 'members.chapterId')
-    .select([
-      'sessions.id as sessionId',
-      'sessions.userId',
-      'members.id',
-      'role',
-      'heads.chapterId',
-      'tag',
-      'version',
-    ])
-    .where('sessions.id', 'in', sessionIds)
-    .execute();
+  const rows = await prepared(db, 'find callers', sessionIds, (ids) =>
+    db
+      .selectFrom('sessions')
+      .leftJoin('members', (join) =>
+        join.onRef('members.userId', '=', 'sessions.userId').on('members.leftAt', 'is', null),
+      )
+      .leftJoin('heads', 'heads.chapterId', 'members.chapterId')
+      .select([
+        'sessions.id as sessionId',
+        'sessions.userId',
+        'members.id',
+        'role',
+        'heads.chapterId',
+        'tag',
+        'version',
+      ])
+      .where('sessions.id', 'in', ids),
+  );
   return new Map(
     rows.map(({ sessionId, userId, id, role, chapterId, tag, version }) => {
       const isMember = id && role && chapterId && tag && version !== null;

@@ -18,6 +18,8 @@ export function sqliteDialect(file: string): SqliteDialect {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Each write's savepoint would otherwise copy pages to a temporary file.
+  database.pragma('temp_store = MEMORY');
 
   // Kysely prepares a statement for every query, which costs more than running most of ours.
   const statements = new LRUCache<string, Sqlite.Statement>({

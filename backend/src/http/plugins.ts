@@ -2,8 +2,8 @@ import { CURSOR_HEADER } from '@chapter/domain/api/endpoint';
 import { Refusal } from '@chapter/domain/api/refusal';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { refuse } from './errors';
 
 /** What every request and reply passes through. */
@@ -21,7 +21,8 @@ export async function registerPlugins(app: FastifyInstance): Promise<void> {
     (request, body: string, done) => (body === '' ? done(null) : parseJson(request, body, done)),
   );
 
-  await app.register(helmet, {
+  // Fastify's plugin for helmet would set it up anew, twice, for every request.
+  const secure = helmet({
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:'],
@@ -31,6 +32,7 @@ export async function registerPlugins(app: FastifyInstance): Promise<void> {
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   // Calls carry a bearer token and no cookie, so another origin gains nothing by making one.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -4,6 +4,7 @@ import type { Actor } from '@chapter/domain/members/roles';
 import { groupsOf } from '@chapter/domain/sync/collection';
 import { formatCursor, parseCursor } from '@chapter/domain/sync/cursor';
 import type { Change, Delta } from '@chapter/domain/sync/delta';
+import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import type { Head } from '../store/change-log';
 import type { Reader } from '../store/reader';
@@ -25,14 +26,20 @@ export function readLog(
   after: number,
   limit: number,
 ): Promise<LogEntry[]> {
-  let query = db
-    .selectFrom('changes')
-    .select(['collection', 'rowId', 'version', 'gone', 'event', 'group', 'ownerId'])
-    .where('chapterId', '=', chapterId)
-    .where('version', '>', after);
-  if (viewer)
-    query = query.where((eb) => eb('group', 'in', groupsOf(viewer)).or('ownerId', '=', viewer.id));
-  return query.orderBy('version').limit(limit).execute();
+  const values = [chapterId, after, limit, viewer?.id ?? null] as const;
+  const groups = viewer && groupsOf(viewer);
+  return prepared(db, `read log ${groups}`, values, ([chapterId, after, limit, viewerId]) => {
+    const query = db
+      .selectFrom('changes')
+      .select(['collection', 'rowId', 'version', 'gone', 'event', 'group', 'ownerId'])
+      .where('chapterId', '=', chapterId)
+      .where('version', '>', after)
+      .orderBy('version')
+      .limit(limit);
+    return groups
+      ? query.where((eb) => eb('group', 'in', groups).or('ownerId', '=', viewerId))
+      : query;
+  });
 }
 
 /** Pairs each log entry with its row's current state. */

@@ -1,15 +1,20 @@
 import { randomBytes } from 'node:crypto';
-import { chunked } from '@chapter/domain/common/lists';
 import type { LiveEvent } from '@chapter/domain/sync/frames';
+import { insertRows } from '../db/insert';
+import { prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
-import { ROWS_PER_STATEMENT, type Touch } from './writer';
+import type { Touch } from './writer';
 
 export type Head = Tables['heads'];
 
 export const newTag = (): string => randomBytes(12).toString('base64url');
 
-export const findHead = (db: Db, chapterId: string): Promise<Head | undefined> =>
-  db.selectFrom('heads').selectAll().where('chapterId', '=', chapterId).executeTakeFirst();
+export async function findHead(db: Db, chapterId: string): Promise<Head | undefined> {
+  const [head] = await prepared(db, 'find head', [chapterId], ([chapterId]) =>
+    db.selectFrom('heads').selectAll().where('chapterId', '=', chapterId),
+  );
+  return head;
+}
 
 export const createHead = (db: Db, chapterId: string): Promise<Head> =>
   db
@@ -19,13 +24,16 @@ export const createHead = (db: Db, chapterId: string): Promise<Head> =>
     .executeTakeFirstOrThrow();
 
 /** Holds the chapter until the commit. On PostgreSQL this is what makes versions commit in order. */
-export const lockHead = (db: Db, chapterId: string): Promise<Head | undefined> =>
-  db
-    .updateTable('heads')
-    .set(({ ref }) => ({ version: ref('version') }))
-    .where('chapterId', '=', chapterId)
-    .returningAll()
-    .executeTakeFirst();
+export async function lockHead(db: Db, chapterId: string): Promise<Head | undefined> {
+  const [head] = await prepared(db, 'lock head', [chapterId], ([chapterId]) =>
+    db
+      .updateTable('heads')
+      .set(({ ref }) => ({ version: ref('version') }))
+      .where('chapterId', '=', chapterId)
+      .returningAll(),
+  );
+  return head;
+}
 
 /** Gives each touched row its own version, so that a page of a delta can end anywhere. */
 export async function logChanges(
@@ -43,22 +51,10 @@ export async function logChanges(
   }));
   if (entries.length === 0) return head;
 
-  for (const chunk of chunked(entries, ROWS_PER_STATEMENT)) {
-    await db
-      .insertInto('changes')
-      .values(chunk)
-      .onConflict((clash) =>
-        clash.columns(['chapterId', 'collection', 'rowId']).doUpdateSet(({ ref }) => ({
-          version: ref('excluded.version'),
-          gone: ref('excluded.gone'),
-          event: ref('excluded.event'),
-          group: ref('excluded.group'),
-          ownerId: ref('excluded.ownerId'),
-        })),
-      )
-      .execute();
-  }
+  await insertRows(db, 'changes', entries, ['chapterId', 'collection', 'rowId']);
   const version = head.version + entries.length;
-  await db.updateTable('heads').set({ version }).where('chapterId', '=', chapterId).execute();
+  await prepared(db, 'move head', [chapterId, version], ([chapterId, version]) =>
+    db.updateTable('heads').set({ version }).where('chapterId', '=', chapterId),
+  );
   return { ...head, version };
 }

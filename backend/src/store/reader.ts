@@ -10,6 +10,7 @@ import {
 } from '@chapter/domain/sync/collections';
 import type { Kysely } from 'kysely';
 import { codecs, type Cells } from '../db/codec';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 
 /** Fields that must equal a value, or one of several. */
@@ -36,19 +37,30 @@ export class Reader {
     filter: Filter<Rows[Name]> = {},
     orderBy?: keyof Rows[Name] & string,
   ): Promise<Rows[Name][]> {
-    const codec = codecs[name];
-    const table: string = name;
-    let query = this.anyTable
-      .selectFrom(table)
-      .select(codec.columns)
-      .where('chapterId', '=', this.chapterId);
-    for (const [field, value] of Object.entries(filter)) {
-      if (Array.isArray(value) && value.length === 0) return [];
-      const operator = Array.isArray(value) ? 'in' : value === null ? 'is' : '=';
-      query = query.where(field, operator, typeof value === 'boolean' ? Number(value) : value);
+    const conditions = Object.entries(filter);
+    if (conditions.some(([, value]) => Array.isArray(value) && value.length === 0)) return [];
+    const values: unknown[] = [this.chapterId];
+    let shape = `list ${name} by ${orderBy} where`;
+    for (const [field, value] of conditions) {
+      if (Array.isArray(value)) for (const item of value) values.push(item);
+      else if (value !== null) values.push(typeof value === 'boolean' ? Number(value) : value);
+      shape += ` ${field} ${Array.isArray(value) ? value.length : value === null}`;
     }
-    if (orderBy) query = query.orderBy(orderBy as string).orderBy('id');
-    return (await query.execute()).map(codec.decode);
+
+    const codec = codecs[name];
+    const rows = await prepared(this.db, shape, values, ([chapterId, ...rest]) => {
+      let query = this.anyTable
+        .selectFrom(name as string)
+        .select(codec.columns)
+        .where('chapterId', '=', chapterId);
+      for (const [field, value] of conditions) {
+        if (Array.isArray(value)) query = query.where(field, 'in', rest.splice(0, value.length));
+        else if (value === null) query = query.where(field, 'is', null);
+        else query = query.where(field, '=', rest.shift());
+      }
+      return orderBy ? query.orderBy(orderBy as string).orderBy('id') : query;
+    });
+    return rows.map(codec.decode);
   }
 
   async list<Name extends CollectionName>(

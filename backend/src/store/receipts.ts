@@ -1,4 +1,6 @@
 import { conflict } from '@chapter/domain/api/refusal';
+import { insertRows } from '../db/insert';
+import { prepared } from '../db/prepared';
 import type { Writer } from './writer';
 
 export interface ReceiptKey {
@@ -14,12 +16,17 @@ export async function once<Result>(
   key: ReceiptKey,
   apply: () => Promise<Result>,
 ): Promise<Result> {
-  const earlier = await tx.db
-    .selectFrom('receipts')
-    .selectAll()
-    .where('owner', '=', key.owner)
-    .where('clientId', '=', key.clientId)
-    .executeTakeFirst();
+  const [earlier] = await prepared(
+    tx.db,
+    'find receipt',
+    [key.owner, key.clientId],
+    ([owner, clientId]) =>
+      tx.db
+        .selectFrom('receipts')
+        .selectAll()
+        .where('owner', '=', owner)
+        .where('clientId', '=', clientId),
+  );
   if (earlier) {
     if (earlier.operation !== key.operation || earlier.chapterId !== tx.chapterId) {
       throw conflict('client_id_reused', 'That clientId was already used for a different request');
@@ -27,9 +34,8 @@ export async function once<Result>(
     return JSON.parse(earlier.result) as Result;
   }
   const result = await apply();
-  await tx.db
-    .insertInto('receipts')
-    .values({ ...key, chapterId: tx.chapterId, result: JSON.stringify(result ?? null) })
-    .execute();
+  await insertRows(tx.db, 'receipts', [
+    { ...key, chapterId: tx.chapterId, result: JSON.stringify(result ?? null) },
+  ]);
   return result;
 }

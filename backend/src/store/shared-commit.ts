@@ -1,8 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import type { Db } from '../db/tables';
 
 const MAX_BATCH = 64;
+
+const SAVEPOINT = CompiledQuery.raw('savepoint job');
+const ROLL_BACK = CompiledQuery.raw('rollback to savepoint job');
+const RELEASE = CompiledQuery.raw('release savepoint job');
 
 interface Job {
   /** Resolves to a function that tells the caller, to be run once the commit is durable. */
@@ -26,14 +30,14 @@ export function sharedCommit(db: Db): SharedCommit {
     const replies = await db.transaction().execute(async (trx) => {
       const pending: (() => void)[] = [];
       for (const job of batch) {
-        await sql`savepoint job`.execute(trx);
+        await trx.executeQuery(SAVEPOINT);
         try {
           pending.push(await job.run(trx));
         } catch (error) {
-          await sql`rollback to savepoint job`.execute(trx);
+          await trx.executeQuery(ROLL_BACK);
           pending.push(() => job.reject(error));
         }
-        await sql`release savepoint job`.execute(trx);
+        await trx.executeQuery(RELEASE);
       }
       return pending;
     });

@@ -9,6 +9,7 @@ import {
   type Rows,
 } from '@chapter/domain/sync/collections';
 import { codecs } from '../db/codec';
+import { insertRows } from '../db/insert';
 import type { Db } from '../db/tables';
 import type { Happenings, Reactions } from './reactions';
 import { Reader, withId, type Filter } from './reader';
@@ -39,22 +40,10 @@ export class Writer extends Reader {
 
   /** Stores whole rows, new or changed. The chapter is locked, so nothing slips between a read and this. */
   async save<Name extends CollectionName>(name: Name, rows: readonly Rows[Name][]): Promise<void> {
-    const codec = codecs[name];
-    const table: string = name;
-    const changing = codec.columns.filter((column) => column !== 'id' && column !== 'chapterId');
-    for (const chunk of chunked(rows, ROWS_PER_STATEMENT)) {
-      await this.anyTable
-        .insertInto(table)
-        .values(chunk.map((row) => ({ ...codec.encode(row), chapterId: this.chapterId })))
-        .onConflict((clash) =>
-          clash
-            .columns(['chapterId', 'id'])
-            .doUpdateSet(({ ref }) =>
-              Object.fromEntries(changing.map((column) => [column, ref(`excluded.${column}`)])),
-            ),
-        )
-        .execute();
-    }
+    const cells = rows.map((row) =>
+      Object.assign(codecs[name].encode(row), { chapterId: this.chapterId }),
+    );
+    await insertRows(this.db, name, cells, ['chapterId', 'id']);
     this.touch(name, rows, 0);
   }
 

@@ -7,12 +7,12 @@ import { requirePnm } from '../pnms/queries';
 const byId = ({ person, ...ground }: Match<Member>) => ({ memberId: person.id, ...ground });
 
 export const matching: Feature = {
-  routes(api) {
+  routes(api, { listings }) {
     api.read(getMatches, async ({ store, params }) => {
       const pnm = await requirePnm(store, params.id);
       const { matches, alsoInCommon } = matchesForPnm(pnm, {
-        members: await store.list('members'),
-        pnms: await store.list('pnms'),
+        members: (await listings.read(store, 'members')).rows,
+        pnms: (await listings.read(store, 'pnms')).rows,
       });
       return { matches: matches.map(byId), alsoInCommon: alsoInCommon.map(byId) };
     });

@@ -11,22 +11,28 @@ import {
   type Note,
 } from '@chapter/domain/notes/schema';
 import type { Pnm } from '@chapter/domain/pnms/schema';
+import { prepared } from '../../db/prepared';
 import { theId, theRow } from '../../http/handlers';
 import type { Writer } from '../../store/writer';
 import type { Feature } from '../feature';
 import { requirePnm } from '../pnms/queries';
 
 async function refreshAverage(tx: Writer, pnm: Pnm): Promise<void> {
-  const { sum, count } = await tx.db
-    .selectFrom('notes')
-    .select(({ fn }) => [
-      fn.sum<number | null>('rating').as('sum'),
-      fn.count<number>('rating').as('count'),
-    ])
-    .where('chapterId', '=', tx.chapterId)
-    .where('pnmId', '=', pnm.id)
-    .executeTakeFirstOrThrow();
-  const avgRating = meanRating(sum ?? 0, count);
+  const [ratings] = await prepared(
+    tx.db,
+    'sum ratings',
+    [tx.chapterId, pnm.id],
+    ([chapterId, pnmId]) =>
+      tx.db
+        .selectFrom('notes')
+        .select(({ fn }) => [
+          fn.sum<number | null>('rating').as('sum'),
+          fn.count<number>('rating').as('count'),
+        ])
+        .where('chapterId', '=', chapterId)
+        .where('pnmId', '=', pnmId),
+  );
+  const avgRating = meanRating(ratings?.sum ?? 0, ratings?.count ?? 0);
   if (avgRating !== pnm.avgRating) await tx.save('pnms', [{ ...pnm, avgRating }]);
 }
 

@@ -4,6 +4,7 @@ import type { Pnm } from '@chapter/domain/pnms/schema';
 import type { ImportPlan } from '@chapter/domain/spreadsheets/plan';
 import type { Outcome } from '@chapter/domain/spreadsheets/schema';
 import { overwritten, profileState } from '@chapter/domain/spreadsheets/undo';
+import { insertRows } from '../../db/insert';
 import type { Reactions } from '../../store/reactions';
 import type { Reader } from '../../store/reader';
 import { ROWS_PER_STATEMENT, type Writer } from '../../store/writer';
@@ -46,9 +47,7 @@ export async function recordRows(tx: Writer, importId: string, plan: ImportPlan)
       overwritten: pnm && before ? JSON.stringify(overwritten(before, pnm)) : null,
     };
   });
-  for (const chunk of chunked(rows, ROWS_PER_STATEMENT)) {
-    await tx.db.insertInto('importedRows').values(chunk).execute();
-  }
+  await insertRows(tx.db, 'importedRows', rows);
 }
 
 export const importedRows = (store: Reader, importId: string): Promise<ImportedRow[]> =>

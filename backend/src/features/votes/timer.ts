@@ -1,3 +1,4 @@
+import { prepared } from '../../db/prepared';
 import type { Services } from '../../services';
 import type { Writer } from '../../store/writer';
 import { close, counted } from './counting';
@@ -15,11 +16,12 @@ const RECOUNT_DELAY_MS = 1000;
 /** A ballot doesn't rewrite its vote, which every phone holds. The counts follow once a second. */
 export async function scheduleRecount({ db, chapterId, now }: Writer, id: string): Promise<void> {
   const dueAt = new Date(Date.parse(now) + RECOUNT_DELAY_MS).toISOString();
-  await db
-    .insertInto('recounts')
-    .values({ chapterId, id, dueAt })
-    .onConflict((clash) => clash.doNothing())
-    .execute();
+  await prepared(db, 'schedule recount', [chapterId, id, dueAt], ([chapterId, id, dueAt]) =>
+    db
+      .insertInto('recounts')
+      .values({ chapterId, id, dueAt })
+      .onConflict((clash) => clash.doNothing()),
+  );
 }
 
 async function recount(tx: Writer, id: string): Promise<void> {
