@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { readLog } from '../live/delta';
 import { findHead } from './change-log';
 import { withId, type Reader } from './reader';
+import { Writer } from './writer';
 
 /** The collections that are read whole and often. Every member may see all of both. */
 type Listed = 'pnms' | 'members';
@@ -19,9 +20,8 @@ const KEPT_MS = 10 * 60_000;
 /** Past this, reading the collection afresh is as quick. */
 const MAX_CATCH_UP = 1000;
 
-/** A collection as it stood at a version. Requests share the rows, so nothing may change them. */
-export interface Listing<Name extends Listed> {
-  name: Name;
+/** A collection as it stood at a version. */
+interface Listing<Name extends Listed> {
   version: number;
   rows: readonly Rows[Name][];
 }
@@ -32,9 +32,10 @@ function inOrder<Name extends Listed>(name: Name, rows: Rows[Name][]): Rows[Name
 }
 
 /** The rows as `store` has them, reading only those that have changed since the listing. */
-export async function caughtUp<Name extends Listed>(
+async function caughtUp<Name extends Listed>(
   store: Reader,
-  { name, version, rows }: Listing<Name>,
+  name: Name,
+  { version, rows }: Listing<Name>,
 ): Promise<readonly Rows[Name][]> {
   const log = await readLog(store, version, MAX_CATCH_UP);
   if (log.length === MAX_CATCH_UP) return inOrder(name, await store.list(name));
@@ -55,20 +56,26 @@ export class Listings {
     ttlAutopurge: true,
   });
 
-  /** At least as new as the snapshot. Never for a write, whose rows may yet be rolled back. */
-  async read<Name extends Listed>(snapshot: Reader, name: Name): Promise<Listing<Name>> {
-    const head = await findHead(snapshot.db, snapshot.chapterId);
-    if (!head) return { name, version: 0, rows: [] };
-    const key = `${head.chapterId} ${head.tag} ${name}`;
+  /**
+   * Oldest first, and at least as new as `store`, bar the changes that it has made itself.
+   * Requests share the rows, so nothing may alter them.
+   */
+  async read<Name extends Listed>(store: Reader, name: Name): Promise<readonly Rows[Name][]> {
+    const head = await findHead(store.db, store.chapterId);
+    if (!head) return [];
+    const { chapterId, tag, version } = head;
+    const key = `${chapterId} ${tag} ${name}`;
     const earlier = this.kept.get(key) as Listing<Name> | undefined;
-    if (earlier && earlier.version >= head.version) return earlier;
+    if (earlier && earlier.version >= version) return earlier.rows;
 
     const rows = earlier
-      ? await caughtUp(snapshot, earlier)
-      : inOrder(name, await snapshot.list(name));
-    const listing = { name, version: head.version, rows };
-    this.kept.set(key, listing);
-    return listing;
+      ? await caughtUp(store, name, earlier)
+      : inOrder(name, await store.list(name));
+    const keep = () => this.kept.set(key, { version, rows });
+    // A write sees others that share its commit, and they may yet be rolled back.
+    if (store instanceof Writer) store.afterCommit.push(keep);
+    else keep();
+    return rows;
   }
 }
 

@@ -38,7 +38,7 @@ export function writePath(
 
   return async <Result, Answer>(plan: WritePlan<Result, Answer>) => {
     const { chapterId, receipt, event = 'dashboard.changed' } = plan;
-    const written = await commit(chapterId, async (trx) => {
+    const { afterCommit, ...written } = await commit(chapterId, async (trx) => {
       const before = await (plan.newChapter ? createHead : lockHead)(trx, chapterId);
       const actor = (await plan.authorize?.(trx)) ?? null;
       if (!before) throw notFound('chapter');
@@ -46,8 +46,10 @@ export function writePath(
       const tx = new Writer(trx, chapterId, actor, clock().toISOString(), reactions);
       const result = await (receipt ? once(tx, receipt, () => plan.apply(tx)) : plan.apply(tx));
       const head = await logChanges(trx, before, tx.touched.values(), event);
-      return { answer: (await plan.answer?.(tx, result)) as Answer, head, actor };
+      const answer = (await plan.answer?.(tx, result)) as Answer;
+      return { answer, head, actor, afterCommit: tx.afterCommit };
     });
+    for (const step of afterCommit) step();
     bus.publish({ chapterId });
     return written;
   };

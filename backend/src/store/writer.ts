@@ -26,6 +26,8 @@ export interface Touch extends Audience {
 /** Changes one chapter's rows inside the write path, noting each change for the phones. */
 export class Writer extends Reader {
   readonly touched = new Map<string, Touch>();
+  /** Run once this write is durable, and never if it fails. */
+  readonly afterCommit: (() => void)[] = [];
 
   constructor(
     db: Db,

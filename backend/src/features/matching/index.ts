@@ -11,8 +11,8 @@ export const matching: Feature = {
     api.read(getMatches, async ({ store, params }) => {
       const pnm = await requirePnm(store, params.id);
       const { matches, alsoInCommon } = matchesForPnm(pnm, {
-        members: (await listings.read(store, 'members')).rows,
-        pnms: (await listings.read(store, 'pnms')).rows,
+        members: await listings.read(store, 'members'),
+        pnms: await listings.read(store, 'pnms'),
       });
       return { matches: matches.map(byId), alsoInCommon: alsoInCommon.map(byId) };
     });

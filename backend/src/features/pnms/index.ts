@@ -12,7 +12,7 @@ import {
   listPnms,
 } from '@chapter/domain/pnms/endpoints';
 import { theId } from '../../http/handlers';
-import { asJson, caughtUp } from '../../store/listings';
+import { asJson } from '../../store/listings';
 import type { Feature } from '../feature';
 import { requireMembers } from '../members/queries';
 import { applyPnmEdits, findPnm, removePnms, requirePnm, requirePnms } from './queries';
@@ -23,32 +23,29 @@ export const pnms: Feature = {
 
   routes(api, { listings }) {
     api.read(listPnms, async ({ store, reply }) => {
-      const { rows } = await listings.read(store, 'pnms');
+      const rows = await listings.read(store, 'pnms');
       reply.type('application/json; charset=utf-8');
       return asJson(rows);
     });
 
     api.read(getPnm, ({ store, params }) => requirePnm(store, params.id));
 
-    api.task(addPnm, async ({ read, write }) => {
-      const listing = await read((store) => listings.read(store, 'pnms'));
-      return write({
-        async apply({ tx, actor, body }) {
-          if (body.id && (await findPnm(tx, body.id)))
-            throw conflict('id_taken', 'That PNM already exists');
-          if (body.pointPersonId) await requireMembers(tx, [body.pointPersonId]);
-          const id = body.id ?? randomUUID();
-          const pnm = createdPnm(
-            body,
-            { id, source: 'manual', createdBy: actor.id, createdAt: tx.now },
-            await tx.chapter(),
-          );
-          const duplicateIds = duplicateIdsOf(pnm, await caughtUp(tx, listing));
-          await tx.save('pnms', [pnm]);
-          return { id, duplicateIds };
-        },
-        answer: async (store, added) => ({ ...added, ...(await findPnm(store, added.id)) }),
-      });
+    api.write(addPnm, {
+      async apply({ tx, actor, body }) {
+        if (body.id && (await findPnm(tx, body.id)))
+          throw conflict('id_taken', 'That PNM already exists');
+        if (body.pointPersonId) await requireMembers(tx, [body.pointPersonId]);
+        const id = body.id ?? randomUUID();
+        const pnm = createdPnm(
+          body,
+          { id, source: 'manual', createdBy: actor.id, createdAt: tx.now },
+          await tx.chapter(),
+        );
+        const duplicateIds = duplicateIdsOf(pnm, await listings.read(tx, 'pnms'));
+        await tx.save('pnms', [pnm]);
+        return { id, duplicateIds };
+      },
+      answer: async (store, added) => ({ ...added, ...(await findPnm(store, added.id)) }),
     });
 
     api.write(editPnm, {
