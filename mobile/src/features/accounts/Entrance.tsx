@@ -26,7 +26,11 @@ export function Entrance({ title, subtitle, footer, children }: EntranceProps) {
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
           <Stack gap="xs" align="center">
-            <Image source={require('../../../assets/icon.png')} alt="" style={styles.mark} />
+            <Image
+              source={require('../../../assets/icon.png')}
+              accessibilityLabel=""
+              style={styles.mark}
+            />
             <Text variant="title" center>
               Chapter Recruitment
             </Text>

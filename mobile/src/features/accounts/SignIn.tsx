@@ -10,6 +10,7 @@ import { useForm } from '@/ui/form/use-form';
 import { Inline } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
+import { SocialSignIn } from '../identities/SocialSignIn';
 import { Entrance } from './Entrance';
 
 const SIGN_IN = {
@@ -91,6 +92,7 @@ export function SignIn() {
           hint={isNew ? 'At least 8 characters' : undefined}
         />
         <SubmitButton label={words.submit} icon="arrow-forward" grow={false} />
+        <SocialSignIn />
       </Entrance>
     </Form>
   );
