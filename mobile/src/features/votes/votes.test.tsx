@@ -1,7 +1,7 @@
 import { withCounts } from '@chapter/domain/votes/rules';
 import { screen } from '@testing-library/react-native';
 import { press, renderScreen } from '@testing/render-screen';
-import { sampleId, samplePnm } from '@/data/testing/samples';
+import { MY_ID, sampleId, samplePnm } from '@/data/testing/samples';
 import { StartVoteSheet } from './StartVoteSheet';
 import { VoteList } from './VoteList';
 import { VotePage } from './VotePage';
@@ -16,6 +16,12 @@ const vote = withCounts(
     quorum: 3,
     passPercent: 66,
     openedAt: '2027-01-06T19:00:00.000Z',
+    chapterId: pnm.chapterId,
+    openedBy: MY_ID,
+    liveResults: false,
+    closesAt: null,
+    closedAt: null,
+    stagesAtOpening: {},
   },
   new Map(),
 );
