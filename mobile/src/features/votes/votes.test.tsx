@@ -1,5 +1,5 @@
 import { withCounts } from '@chapter/domain/votes/rules';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { press, renderScreen } from '@testing/render-screen';
 import { MY_ID, sampleId, samplePnm } from '@/data/testing/samples';
 import { StartVoteSheet } from './StartVoteSheet';
@@ -35,7 +35,7 @@ test('the list opens a vote', async () => {
 
 test('a ballot that the server never got is not shown as cast', async () => {
   const { client } = await renderScreen(<VotePage params={{ id: vote.id }} />, { rows });
-  await press('No, keep');
+  await userEvent.press(await screen.findByRole('radio', { name: 'No, keep' }));
   expect(await screen.findByText('Jamie Rivers · Not voted yet')).toBeOnTheScreen();
   expect(client.calls).toMatchObject([{ body: { pnmId: pnm.id, choice: 'no' } }]);
 });
