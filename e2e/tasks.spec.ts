@@ -25,14 +25,14 @@ test('acceptance 9: an active swipes their task done, and the count on Home drop
   await chapter.addTask({ assigneeIds: [chapter.active.id] });
   await chapter.addTask({ title: 'Buy ice', assigneeIds: [chapter.active.id] });
   const home = await open(chapter.active);
-  await expect(home.getByRole('button', { name: /^2 tasks/ })).toBeVisible();
+  await expect(home.getByRole('button', { name: 'My tasks: 2 open' })).toBeVisible();
 
   const page = await open(chapter.active, 'tasks');
   await expect(tickOf(page, 'Print name tags')).not.toBeChecked();
   await swipe(page, page.getByText('Print name tags'), 220);
 
   await expect(tickOf(page, 'Print name tags')).toBeChecked();
-  await expect(home.getByRole('button', { name: /^1 task/ })).toBeVisible();
+  await expect(home.getByRole('button', { name: 'My tasks: 1 open' })).toBeVisible();
   expect((await statuses(chapter.active)()).sort()).toEqual(['done', 'open']);
 });
 

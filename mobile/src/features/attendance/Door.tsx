@@ -1,6 +1,6 @@
 import { findAtDoor } from '@chapter/domain/attendance/door';
 import type { RushEvent } from '@chapter/domain/events/schema';
-import { useCallback, useDeferredValue, useMemo, useRef } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { useCan, useRow } from '@/data/hooks';
 import { EventGone } from '@/features/events/EventGone';
@@ -14,6 +14,7 @@ import { DoorTally } from './DoorTally';
 import { LatestArrival } from './LatestArrival';
 import { useDoor } from './use-door';
 import { useGuestList } from './use-guest-list';
+import { useNextFrame } from './use-next-frame';
 import { useWalkIn } from './use-walk-in';
 import { WalkIn } from './WalkIn';
 
@@ -37,7 +38,7 @@ function OpenDoor({ event }: { event: RushEvent }) {
     [guests, typed, alike],
   );
   // The letter appears first and the rows follow, so a slow phone never drops a keystroke.
-  const listed = useDeferredValue(found);
+  const listed = useNextFrame(found);
 
   function checkInOnlyMatch() {
     const [only, another] = found ?? [];
