@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { changedFields, expectedEdit } from './changes';
+import { changedFields } from '../common/changes';
+import { expectedEdit } from './expected';
 import { inviteesFor } from './from-interest';
 import { eventsIn, overCapacity } from './schedule';
 

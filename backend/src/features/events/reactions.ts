@@ -2,7 +2,7 @@ import { editList } from '@chapter/domain/common/lists';
 import type { Reactions } from '../../store/reactions';
 import type { Writer } from '../../store/writer';
 
-/** Takes ids out of one list of every event that has any of them, adding `add` in their place. */
+/** Takes ids out of one list of every event that holds one of them, adding `add` in their place. */
 function replaceIn(
   tx: Writer,
   list: 'hostIds' | 'expectedPnmIds',

@@ -1,6 +1,6 @@
 import { editChapter } from '@chapter/domain/chapters/endpoints';
 import { chapterFields } from '@chapter/domain/chapters/schema';
-import { changedFields } from '@chapter/domain/events/changes';
+import { changedFields } from '@chapter/domain/common/changes';
 import { useState } from 'react';
 import { useChapter, useClient } from '@/data/hooks';
 import { useNavigator } from '@/navigation/use-navigator';

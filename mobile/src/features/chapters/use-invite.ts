@@ -1,12 +1,13 @@
-import { useChapter, useClient } from '@/data/hooks';
+import { useChapter } from '@/data/hooks';
 import { copyText } from '@/device/clipboard';
 import { shareText } from '@/device/share';
 import { useFeedback } from '@/ui/feedback';
+import { usePublicUrl } from '../forms/use-public-url';
 
 export function useInvite() {
   const { name, inviteCode: code } = useChapter();
   const { attempt, toast } = useFeedback();
-  const link = `${useClient().serverUrl}/app/join/${code}`;
+  const link = `${usePublicUrl()}/app/join/${code}`;
   return {
     code,
     link,

@@ -1,4 +1,5 @@
-import { changedFields, expectedEdit } from '@chapter/domain/events/changes';
+import { changedFields } from '@chapter/domain/common/changes';
+import { expectedEdit } from '@chapter/domain/events/expected';
 import { addEvent, editEvent } from '@chapter/domain/events/endpoints';
 import { inviteesFor } from '@chapter/domain/events/from-interest';
 import { newEvent } from '@chapter/domain/events/schema';

@@ -1,4 +1,4 @@
-import { expectedEdit } from '@chapter/domain/events/changes';
+import { expectedEdit } from '@chapter/domain/events/expected';
 import { editEvent } from '@chapter/domain/events/endpoints';
 import type { RushEvent } from '@chapter/domain/events/schema';
 import { useState } from 'react';

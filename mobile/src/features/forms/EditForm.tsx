@@ -1,4 +1,4 @@
-import { changedFields } from '@chapter/domain/events/changes';
+import { changedFields } from '@chapter/domain/common/changes';
 import { addForm, editForm } from '@chapter/domain/forms/endpoints';
 import { NAME_FIELDS, STARTER_FORM } from '@chapter/domain/forms/rules';
 import { newForm, type InterestForm } from '@chapter/domain/forms/schema';

@@ -1,19 +1,3 @@
-import { useNavigator } from '@/navigation/use-navigator';
-import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
-import { Page } from '@/ui/Page';
+import { GonePage } from '@/navigation/GonePage';
 
-export function FormGone() {
-  const { backTo } = useNavigator();
-  return (
-    <Page title="Interest form">
-      <EmptyState
-        icon="document-text-outline"
-        title="This form is gone"
-        message="It was deleted, or the link is wrong."
-      >
-        <Button label="See all forms" onPress={() => backTo('Forms')} />
-      </EmptyState>
-    </Page>
-  );
-}
+export const FormGone = () => <GonePage noun="form" icon="document-text-outline" list="Forms" />;

@@ -5,7 +5,7 @@ import { useClient, useConnection, useStored } from '@/data/hooks';
 
 const address = z.string();
 
-/** What a form's link starts with. The server's word is kept, so a door without signal has it. */
+/** What a form's or an invitation's link starts with. The server's word is kept, so a door without signal has it. */
 export function usePublicUrl(): string {
   const client = useClient();
   const { online } = useConnection();

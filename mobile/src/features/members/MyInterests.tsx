@@ -1,5 +1,5 @@
 import { diffList } from '@chapter/domain/common/lists';
-import { changedFields } from '@chapter/domain/events/changes';
+import { changedFields } from '@chapter/domain/common/changes';
 import { editMember } from '@chapter/domain/members/endpoints';
 import { memberEdit } from '@chapter/domain/members/schema';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import { changedFields } from '@chapter/domain/events/changes';
+import { changedFields } from '@chapter/domain/common/changes';
 import { addTask, deleteTask, editTask } from '@chapter/domain/tasks/endpoints';
 import { newTask, type Task } from '@chapter/domain/tasks/schema';
 import { useMemo, useState } from 'react';

@@ -1,5 +1,3 @@
-import { diffList } from '../common/lists';
-
 /** The fields that differ, so that an edit leaves alone what someone else changed meanwhile. */
 export function changedFields<Fields extends object>(
   before: { [Name in keyof Fields]?: unknown },
@@ -8,13 +6,4 @@ export function changedFields<Fields extends object>(
   const differs = ([name, value]: [string, unknown]) =>
     JSON.stringify(value) !== JSON.stringify(before[name as keyof Fields]);
   return Object.fromEntries(Object.entries(after).filter(differs)) as Partial<Fields>;
-}
-
-/** The expected list as additions and removals, so that two execs can fill it at once. */
-export function expectedEdit(before: readonly string[], after: readonly string[]) {
-  const { add, remove } = diffList(before, after);
-  return {
-    ...(add.length > 0 && { addExpectedPnmIds: add }),
-    ...(remove.length > 0 && { removeExpectedPnmIds: remove }),
-  };
 }
