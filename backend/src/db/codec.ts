@@ -8,10 +8,15 @@ import * as z from 'zod';
 
 export type Cells = Record<string, unknown>;
 
-/** Converts a collection's rows to table cells and back, going by its schema. */
+/** Lists and objects are stored as JSON text, and booleans as 0 or 1. */
+export function toCell(value: unknown): unknown {
+  if (typeof value === 'boolean') return Number(value);
+  return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
+}
+
+/** Turns a collection's table cells back into rows, going by its schema. */
 interface Codec<Row> {
   columns: string[];
-  encode(row: Row): Cells;
   decode(cells: Cells): Row;
 }
 
@@ -25,13 +30,6 @@ function codecFor({ shape }: z.ZodObject): Codec<Cells> {
   const [json, booleans] = [ofKind('array', 'object', 'record'), ofKind('boolean')];
   return {
     columns,
-    encode(row) {
-      const cells: Cells = {};
-      for (const column of columns) cells[column] = row[column];
-      for (const column of json) cells[column] &&= JSON.stringify(row[column]);
-      for (const column of booleans) if (row[column] !== null) cells[column] = Number(row[column]);
-      return cells;
-    },
     decode(cells) {
       for (const column of json) cells[column] &&= JSON.parse(String(cells[column]));
       for (const column of booleans)

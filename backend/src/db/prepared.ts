@@ -7,13 +7,12 @@ class Slot {
   constructor(readonly index: number) {}
 }
 
-type Templates = LRUCache<string, Pick<CompiledQuery, 'sql' | 'parameters'>>;
+type Templates = LRUCache<string, CompiledQuery>;
 
 const MAX_SQL_CHARACTERS = 500_000;
 const templatesByDatabase = new WeakMap<DialectAdapter, Templates>();
 
-function templatesOf(db: Db): Templates {
-  const { adapter } = db.getExecutor();
+function templatesOf(adapter: DialectAdapter): Templates {
   let templates = templatesByDatabase.get(adapter);
   if (!templates) {
     templates = new LRUCache({
@@ -36,17 +35,20 @@ export async function prepared<const Values extends readonly unknown[], Row>(
   values: Values,
   build: (values: Values) => Compilable<Row>,
 ): Promise<Row[]> {
-  const templates = templatesOf(db);
+  const executor = db.getExecutor();
+  const templates = templatesOf(executor.adapter);
   const key = `${shape} ${values.length}`;
   let template = templates.get(key);
   if (!template) {
     const slots: unknown = values.map((_, index) => new Slot(index));
     const { sql, parameters } = build(slots as Values).compile();
-    template = { sql, parameters };
+    // Kept without its syntax tree, which is many times the size of the text.
+    template = CompiledQuery.raw(sql, [...parameters]);
     templates.set(key, template);
   }
   const parameters = template.parameters.map((parameter) =>
     parameter instanceof Slot ? values[parameter.index] : parameter,
   );
-  return (await db.executeQuery<Row>(CompiledQuery.raw(template.sql, parameters))).rows;
+  const { sql, query, queryId } = template;
+  return (await executor.executeQuery<Row>({ sql, query, queryId, parameters })).rows;
 }

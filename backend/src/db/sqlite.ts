@@ -17,6 +17,8 @@ export function sqliteDialect(file: string): SqliteDialect {
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  // A longer log (16 MB) means that a page written again and again is copied back less often.
+  database.pragma('wal_autocheckpoint = 4000');
   database.pragma('foreign_keys = ON');
   // Each write's savepoint would otherwise copy pages to a temporary file.
   database.pragma('temp_store = MEMORY');

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { LiveEvent } from '@chapter/domain/sync/frames';
-import { insertRows } from '../db/insert';
+import { inserter } from '../db/insert';
 import { prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
 import type { Touch } from './writer';
@@ -35,6 +35,12 @@ export async function lockHead(db: Db, chapterId: string): Promise<Head | undefi
   return head;
 }
 
+const saveEntries = inserter(
+  'changes',
+  ['chapterId', 'collection', 'rowId', 'version', 'gone', 'event', 'group', 'ownerId'],
+  ['chapterId', 'collection', 'rowId'],
+);
+
 /** Gives each touched row its own version, so that a page of a delta can end anywhere. */
 export async function logChanges(
   db: Db,
@@ -43,15 +49,19 @@ export async function logChanges(
   event: LiveEvent,
 ): Promise<Head> {
   const { chapterId } = head;
-  const entries = [...touches].map((touch, index) => ({
-    ...touch,
+  const entries = [...touches].map(({ collection, rowId, gone, group, ownerId }, index) => ({
     chapterId,
+    collection,
+    rowId,
+    gone,
+    group,
+    ownerId,
     event,
     version: head.version + index + 1,
   }));
   if (entries.length === 0) return head;
 
-  await insertRows(db, 'changes', entries, ['chapterId', 'collection', 'rowId']);
+  await saveEntries(db, entries);
   const version = head.version + entries.length;
   await prepared(db, 'move head', [chapterId, version], ([chapterId, version]) =>
     db.updateTable('heads').set({ version }).where('chapterId', '=', chapterId),

@@ -9,7 +9,7 @@ import {
   type Rows,
 } from '@chapter/domain/sync/collections';
 import type { Kysely } from 'kysely';
-import { codecs, type Cells } from '../db/codec';
+import { codecs, toCell, type Cells } from '../db/codec';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 
@@ -43,7 +43,7 @@ export class Reader {
     let shape = `list ${name} by ${orderBy} where`;
     for (const [field, value] of conditions) {
       if (Array.isArray(value)) for (const item of value) values.push(item);
-      else if (value !== null) values.push(typeof value === 'boolean' ? Number(value) : value);
+      else if (value !== null) values.push(toCell(value));
       shape += ` ${field} ${Array.isArray(value) ? value.length : value === null}`;
     }
 

@@ -1,5 +1,5 @@
 import { conflict } from '@chapter/domain/api/refusal';
-import { insertRows } from '../db/insert';
+import { inserter } from '../db/insert';
 import { prepared } from '../db/prepared';
 import type { Writer } from './writer';
 
@@ -9,6 +9,8 @@ export interface ReceiptKey {
   clientId: string;
   operation: string;
 }
+
+const addReceipts = inserter('receipts', ['owner', 'clientId', 'chapterId', 'operation', 'result']);
 
 /** Applies a write once for its key. A repeat gets the first result, which holds ids and no data. */
 export async function once<Result>(
@@ -34,8 +36,7 @@ export async function once<Result>(
     return JSON.parse(earlier.result) as Result;
   }
   const result = await apply();
-  await insertRows(tx.db, 'receipts', [
-    { ...key, chapterId: tx.chapterId, result: JSON.stringify(result ?? null) },
-  ]);
+  const { chapterId } = tx;
+  await addReceipts(tx.db, [{ chapterId, result: JSON.stringify(result ?? null), ...key }]);
   return result;
 }

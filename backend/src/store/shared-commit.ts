@@ -19,6 +19,15 @@ export type SharedCommit = <Result>(
   work: (trx: Db) => Promise<Result>,
 ) => Promise<Result>;
 
+/** Lets requests join the batch for as long as each turn of the event loop brings more. */
+async function gather(queue: readonly Job[]): Promise<void> {
+  let seen;
+  do {
+    seen = queue.length;
+    await setImmediate();
+  } while (queue.length > seen && queue.length < MAX_BATCH);
+}
+
 /**
  * Runs work in order for each key. Work that arrives together shares one transaction, and so one
  * wait for the disk; a savepoint each keeps one's failure from touching the others.
@@ -47,8 +56,7 @@ export function sharedCommit(db: Db): SharedCommit {
   async function drain(key: string, queue: Job[]): Promise<void> {
     queues.set(key, queue);
     while (queue.length > 0) {
-      // Lets requests that have already reached the process join this batch.
-      await setImmediate();
+      await gather(queue);
       const batch = queue.splice(0, MAX_BATCH);
       await commit(batch).catch((error: unknown) => batch.forEach((job) => job.reject(error)));
     }

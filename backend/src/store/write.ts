@@ -3,7 +3,7 @@ import type { Actor } from '@chapter/domain/members/roles';
 import type { LiveEvent } from '@chapter/domain/sync/frames';
 import type { Db } from '../db/tables';
 import type { Bus } from '../live/bus';
-import { createHead, lockHead, logChanges, type Head } from './change-log';
+import { createHead, findHead, lockHead, logChanges, type Head } from './change-log';
 import type { Reactions } from './reactions';
 import { once, type ReceiptKey } from './receipts';
 import { sharedCommit } from './shared-commit';
@@ -35,11 +35,14 @@ export function writePath(
   reactions: readonly Reactions[],
 ): Write {
   const commit = sharedCommit(db);
+  /** Transactions that hold their chapter's lock. A write that fails gives up one that it took. */
+  const locked = new WeakSet<Db>();
 
   return async <Result, Answer>(plan: WritePlan<Result, Answer>) => {
     const { chapterId, receipt, event = 'dashboard.changed' } = plan;
     const { afterCommit, ...written } = await commit(chapterId, async (trx) => {
-      const before = await (plan.newChapter ? createHead : lockHead)(trx, chapterId);
+      const takeHead = locked.has(trx) ? findHead : lockHead;
+      const before = await (plan.newChapter ? createHead : takeHead)(trx, chapterId);
       const actor = (await plan.authorize?.(trx)) ?? null;
       if (!before) throw notFound('chapter');
 
@@ -47,6 +50,7 @@ export function writePath(
       const result = await (receipt ? once(tx, receipt, () => plan.apply(tx)) : plan.apply(tx));
       const head = await logChanges(trx, before, tx.touched.values(), event);
       const answer = (await plan.answer?.(tx, result)) as Answer;
+      locked.add(trx);
       return { answer, head, actor, afterCommit: tx.afterCommit };
     });
     for (const step of afterCommit) step();

@@ -4,18 +4,27 @@ import type { Actor } from '@chapter/domain/members/roles';
 import type { Audience } from '@chapter/domain/sync/collection';
 import {
   audienceOf,
+  COLLECTION_NAMES,
   collections,
   type CollectionName,
   type Rows,
 } from '@chapter/domain/sync/collections';
 import { codecs } from '../db/codec';
-import { insertRows } from '../db/insert';
+import { inserter } from '../db/insert';
 import type { Db } from '../db/tables';
 import type { Happenings, Reactions } from './reactions';
 import { Reader, withId, type Filter } from './reader';
 
 /** Keeps a statement well within both databases' limits on parameters. */
 export const ROWS_PER_STATEMENT = 500;
+
+const saverOf = (name: CollectionName) =>
+  inserter(name, [...new Set(['chapterId', ...codecs[name].columns])], ['chapterId', 'id']);
+
+const savers = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, saverOf(name)])) as Record<
+  CollectionName,
+  ReturnType<typeof saverOf>
+>;
 
 export interface Touch extends Audience {
   collection: CollectionName;
@@ -42,10 +51,11 @@ export class Writer extends Reader {
 
   /** Stores whole rows, new or changed. The chapter is locked, so nothing slips between a read and this. */
   async save<Name extends CollectionName>(name: Name, rows: readonly Rows[Name][]): Promise<void> {
-    const cells = rows.map((row) =>
-      Object.assign(codecs[name].encode(row), { chapterId: this.chapterId }),
+    const { chapterId } = this;
+    await savers[name](
+      this.db,
+      rows.map((row) => ({ ...row, chapterId })),
     );
-    await insertRows(this.db, name, cells, ['chapterId', 'id']);
     this.touch(name, rows, 0);
   }
 

@@ -4,7 +4,7 @@ import type { Pnm } from '@chapter/domain/pnms/schema';
 import type { ImportPlan } from '@chapter/domain/spreadsheets/plan';
 import type { Outcome } from '@chapter/domain/spreadsheets/schema';
 import { overwritten, profileState } from '@chapter/domain/spreadsheets/undo';
-import { insertRows } from '../../db/insert';
+import { inserter } from '../../db/insert';
 import type { Reactions } from '../../store/reactions';
 import type { Reader } from '../../store/reader';
 import { ROWS_PER_STATEMENT, type Writer } from '../../store/writer';
@@ -31,6 +31,16 @@ declare module '../../db/tables' {
 export const fingerprintOf = (pnm: Pnm): string =>
   createHash('sha256').update(profileState(pnm)).digest('base64url');
 
+const addRows = inserter('importedRows', [
+  'chapterId',
+  'importId',
+  'row',
+  'outcome',
+  'pnmId',
+  'fingerprint',
+  'overwritten',
+]);
+
 export async function recordRows(tx: Writer, importId: string, plan: ImportPlan): Promise<void> {
   const changedAt = new Map(
     plan.people.filter(({ pnm, before }) => pnm !== before).map((person) => [person.row, person]),
@@ -47,7 +57,7 @@ export async function recordRows(tx: Writer, importId: string, plan: ImportPlan)
       overwritten: pnm && before ? JSON.stringify(overwritten(before, pnm)) : null,
     };
   });
-  await insertRows(tx.db, 'importedRows', rows);
+  await addRows(tx.db, rows);
 }
 
 export const importedRows = (store: Reader, importId: string): Promise<ImportedRow[]> =>

@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import type { importPnms } from '@chapter/domain/spreadsheets/endpoints';
 import { layoutOf } from '@chapter/domain/spreadsheets/layout';
-import { planImport } from '@chapter/domain/spreadsheets/plan';
 import { countOutcomes, describeColumns } from '@chapter/domain/spreadsheets/report';
 import type { ImportReport, RowReport } from '@chapter/domain/spreadsheets/schema';
 import type { TaskCall } from '../../http/handlers';
+import type { Services } from '../../services';
 import type { Reader } from '../../store/reader';
 import { expectAt } from './expected';
 import { importedRows, recordRows } from './history';
+import { planAside } from './plan-aside';
+import { planHere, type PlanJob } from './plan-job';
 import { readUpload } from './upload';
 
 /** A repeat gets the first call's outcomes. The wording of each row is not stored, so it is rebuilt. */
@@ -29,19 +32,33 @@ async function replayedRows(store: Reader, importId: string, replanned: RowRepor
 
 export async function importSpreadsheet(
   { request, query, actor, read, write }: TaskCall<typeof importPnms>,
-  clock: () => Date,
+  { clock, listings }: Services,
 ): Promise<ImportReport> {
   const { bytes, fileName, options, clientId } = await readUpload(request);
   const { readSpreadsheet } = await import('./read-file');
   const { table, sheet, sheets } = await readSpreadsheet(bytes, options.sheet);
-  const { pnmStages } = await read((store) => store.chapter());
-  const layout = layoutOf(table, pnmStages, options);
-
-  const plan = async (store: Reader, now = clock().toISOString()) => {
-    const [chapter, pnms] = [await store.chapter(), await store.list('pnms', {}, 'createdAt')];
-    const context = { chapter, pnms, memberId: actor.id, now, newId: randomUUID };
-    return planImport(layout, context, options.choices);
+  const readChapter = async (store: Reader) => ({
+    chapter: await store.chapter(),
+    pnms: await listings.read(store, 'pnms'),
+  });
+  const seen = await read(readChapter);
+  const layout = layoutOf(table, seen.chapter.pnmStages, options);
+  const job: PlanJob = {
+    ...seen,
+    layout,
+    choices: options.choices,
+    memberId: actor.id,
+    now: clock().toISOString(),
   };
+  const early = await planAside(job);
+
+  /** Checked under the chapter's lock, so that two people importing one file create nobody twice. */
+  async function currentPlan(store: Reader) {
+    const current = await readChapter(store);
+    return isDeepStrictEqual(current, seen)
+      ? early
+      : planHere({ ...job, ...current, now: clock().toISOString() });
+  }
 
   const report = (id: string | null, rows: RowReport[]): ImportReport => ({
     id,
@@ -55,7 +72,7 @@ export async function importSpreadsheet(
   });
 
   if (query.preview) {
-    const { rows, people } = await read(plan);
+    const { rows, people } = early;
     const stored = new Set<string | null | undefined>(people.map(({ before }) => before?.id));
     return report(
       null,
@@ -68,9 +85,8 @@ export async function importSpreadsheet(
 
   let applied: RowReport[] | undefined;
   return write({
-    // Planned under the chapter's lock, so that two people importing one file create nobody twice.
     async apply({ tx }) {
-      const planned = await plan(tx, tx.now);
+      const planned = await currentPlan(tx);
       const id = randomUUID();
       applied = planned.rows;
       await tx.save(
@@ -92,6 +108,6 @@ export async function importSpreadsheet(
       return id;
     },
     answer: async (store, id) =>
-      report(id, applied ?? (await replayedRows(store, id, (await plan(store)).rows))),
+      report(id, applied ?? (await replayedRows(store, id, (await currentPlan(store)).rows))),
   });
 }

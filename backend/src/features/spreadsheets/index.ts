@@ -19,10 +19,10 @@ import { undo } from './undo';
 export const spreadsheets: Feature = {
   reactions,
 
-  async routes(api, { clock }) {
+  async routes(api, services) {
     await api.app.register(multipart);
 
-    api.task(importPnms, (call) => importSpreadsheet(call, clock));
+    api.task(importPnms, (call) => importSpreadsheet(call, services));
 
     api.read(listImports, ({ store }) => store.list('imports', {}, 'at'));
 

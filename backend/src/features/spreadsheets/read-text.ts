@@ -19,13 +19,15 @@ import Papa from 'papaparse';
 /** Excel's own limit. Empty rows don't count toward ours, but each takes time to pass. */
 const LAST_ROW = 1_048_576;
 const SAMPLE_BYTES = 64 * 1024;
+/** Short, because the detector runs each of its thirty recognisers over all of it. */
+const ENCODING_SAMPLE_BYTES = 8 * 1024;
 
 // Tabs first: they win a tie, and a pasted cell often holds a comma.
 const DELIMITERS = ['\t', ',', ';', '|'];
 
 /** Unicode, or else the code page that Excel writes in the US: a roster is too short to guess more. */
 function decode(bytes: Buffer): string {
-  const unicode = analyse(bytes.subarray(0, SAMPLE_BYTES)).find(
+  const unicode = analyse(bytes.subarray(0, ENCODING_SAMPLE_BYTES)).find(
     ({ name, confidence }) => name.startsWith('UTF') && confidence >= 80,
   );
   const encoding = unicode?.name ?? (isUtf8(bytes) ? 'utf8' : 'windows-1252');
