@@ -86,6 +86,7 @@ test('the draft survives a reload with its corrections, until it is saved', asyn
 }) => {
   const page = await open(chapter.exec, 'pnms/new');
   await line(page).fill('jamie rivers');
+  await expect(box(page, 'First name')).toHaveValue('Jamie');
   await box(page, 'First name').fill('Jaymie');
   await expect(page.getByText('Jaymie Rivers')).toBeVisible();
   await page.reload();

@@ -63,7 +63,8 @@ test('an invite link survives signing up', async ({ chapter, open }) => {
   const { inviteCode } = chapter.chapter;
   const page = await open(null, `join/${inviteCode}`);
   await signUp(page, 'Morgan Diaz');
-  await expect(field(page, 'Invite code')).toHaveValue(inviteCode);
+  // Chapter setup lies beneath the invitation, with a field of the same name.
+  await expect(field(page, 'Invite code').last()).toHaveValue(inviteCode);
   await button(page, 'Join chapter').click();
   await button(page, 'Skip for now').click();
   await expect(page.getByText(/^Active · /)).toBeVisible();
