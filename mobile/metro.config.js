@@ -8,6 +8,13 @@ const UNUSED = [
   [/[\\/]react-native-paper[\\/]/, /vector-icons/],
   // Every translation of zod's messages. English is imported separately.
   [/[\\/]zod[\\/]/, /\/locales\/index\.c?js$/],
+  // zod's compiler, and its ways of storing a schema and of reading one back.
+  [/[\\/]zod[\\/]/, /\/(compile|serialize|deserialize|from-json-schema)\.c?js$/],
+  // Formatting a phone number as it is typed, and finding numbers in text.
+  [
+    /[\\/]libphonenumber-js[\\/](core[\\/])?index\.js$/,
+    /AsYouType|Incomplete|Numbers|Matcher|Search/,
+  ],
 ];
 
 config.resolver.resolveRequest = (context, request, platform) =>
