@@ -53,6 +53,6 @@ function Above({ children }: { children: ReactNode }) {
 
 const useStyles = makeStyles((colors) => ({
   beneath: { borderRadius: radius.md, backgroundColor: colors.tint.green.fill },
-  // Selecting text would end a mouse's drag.
-  above: { userSelect: 'none' } as object,
+  // A browser would otherwise take a mouse's drag for selecting text, and a finger's for Back.
+  above: { userSelect: 'none', touchAction: 'pan-y' } as object,
 }));
