@@ -18,7 +18,8 @@ const ROUNDS_OFF = new Map<string, readonly Category[]>([
   ['song', ['Music']],
   ['band', ['Music']],
   ['game', ['Sports', 'Games']],
-  ['show', ['Movies and TV', 'Music', 'Arts']],
+  ['show', CATEGORIES],
+  ['riding', CATEGORIES],
   ['culture', CATEGORIES],
   ['trip', CATEGORIES],
   ['movy', ['Movies and TV']],
@@ -34,6 +35,12 @@ const LEADS_IN = new Set(
 /** In "hiking with friends" the interest is the hiking; in "chilling with friends" it is both. */
 const COMPANY = new Set(['Time with friends', 'Family', 'Time with a partner', 'Meeting people']);
 
+const PRONOUNS = new Set(['i', 'im', 'ive', 'id']);
+/** In "yoga after zorbing" these join two pastimes. */
+const AROUND_ACTIVITY = new Set(['after', 'before', 'by', 'while', 'through']);
+/** "Kendama in the park" is Kendama, while "letters to strangers" is one name. */
+const BEFORE_A_PLACE = new Set(['the', 'my', 'a', 'our']);
+
 const LONGEST_COMPOUND = 3;
 
 const isWord = (phrase: Phrase) => isContent(phrase) || phrase.part === 'generic';
@@ -47,10 +54,14 @@ function runsOf(phrases: readonly Phrase[], belongs: (phrase: Phrase) => boolean
   return runs.filter((run) => run.length > 0);
 }
 
-/** Parts an item at the first such word that follows something it names. */
-function splitAt(item: Phrase[], ...parts: Phrase['part'][]): [Phrase[], Phrase[]] {
+/** Parts an item where the remarks on the first thing that it names begin. */
+function splitRemarks(item: Phrase[], atAnyPlace: boolean): [Phrase[], Phrase[]] {
   const first = item.findIndex(isContent);
-  const cut = item.findIndex(({ part }, index) => index > first && parts.includes(part));
+  const isPlace = (index: number) => atAnyPlace || BEFORE_A_PLACE.has(item[index + 1]?.key ?? '');
+  const cut = item.findIndex(
+    ({ part }, index) =>
+      index > first && (part === 'aside' || (part === 'place' && isPlace(index))),
+  );
   return cut < 0 ? [item, []] : [item.slice(0, cut), item.slice(cut)];
 }
 
@@ -64,11 +75,22 @@ function unknownIn(phrases: Phrase[]): Meaning[] {
   return [phrases.slice(start, end < 0 ? undefined : end)];
 }
 
+const categoryOf = (phrase?: Phrase) => phrase?.wording?.entry.category;
+
+/** The first of a lone pair may only describe the second: "classical dance", "space movies". */
+function onlyDescribes(phrases: readonly Phrase[], index: number): boolean {
+  const [word, next] = [phrases[index], phrases[index + 1]];
+  if (!word?.wording?.ambiguous || isActivity(word) || !next || !isCertain(next)) return false;
+  const inList = [phrases[index - 1], phrases[index + 2]].some((near) => near && isInterest(near));
+  return !inList && categoryOf(word) !== categoryOf(next);
+}
+
 function knownIn(phrases: readonly Phrase[]): string[] {
   const clear = !phrases.some(isUnknown);
   return phrases.flatMap((phrase, index) => {
-    const before = phrases[index - 1]?.wording?.entry.category;
+    const before = categoryOf(phrases[index - 1]);
     if (before && ROUNDS_OFF.get(phrase.key)?.includes(before)) return [];
+    if (onlyDescribes(phrases, index)) return [];
     return phrase.name && (clear || isCertain(phrase)) ? [phrase.name] : [];
   });
 }
@@ -77,8 +99,10 @@ function knownIn(phrases: readonly Phrase[]): string[] {
 function isBareList(content: Phrase[]): boolean {
   const sideBySide = runsOf(content, isInterest).some((known) => known.length > 1);
   const activities = content.some((phrase) => isCertain(phrase) && isActivity(phrase));
+  const certain = content.filter(isCertain);
   return (
-    (sideBySide && content.some(isCertain)) ||
+    (sideBySide && certain.length > 0) ||
+    (certain.length > 1 && !certain.some(isVerb)) ||
     (activities && content.filter(isUnknown).every(isActivity))
   );
 }
@@ -97,9 +121,28 @@ function readRun(run: Phrase[]): Meaning[] {
   return compound && content.length <= LONGEST_COMPOUND ? [run] : knownIn(run);
 }
 
+/** Whether the word says that an interest comes next: "love", "play", but not "I". */
+const announces = (phrase?: Phrase) =>
+  phrase?.part === 'doing' || (phrase?.part === 'liking' && !PRONOUNS.has(phrase.key));
+
+/**
+ * The unknown interests in a sentence that also names known ones. Most unknown words there are
+ * scenery ("hiking at Yosemite"), so only those that the sentence presents as a pastime count.
+ */
+function announcedIn(phrases: Phrase[]): Phrase[][] {
+  const before = new Map(phrases.map((phrase, index) => [phrase, phrases[index - 1]]));
+  return runsOf(phrases, isWord).filter((run) => {
+    const [first] = run;
+    if (!first || run.some(isCertain) || !run.some(isUnknown)) return false;
+    const lead = before.get(first);
+    return announces(lead) || (isActivity(first) && AROUND_ACTIVITY.has(lead?.key ?? ''));
+  });
+}
+
 function readSubject(subject: Phrase[]): Meaning[] {
   if (!subject.some(isUnknown)) return knownIn(subject);
-  return subject.some(isCertain) ? runsOf(subject, isWord).flatMap(readRun) : unknownIn(subject);
+  if (!subject.some(isCertain)) return unknownIn(subject);
+  return [...runsOf(subject, isWord).flatMap(readRun), ...announcedIn(subject)];
 }
 
 function withoutLeadIn(item: Phrase[]): Phrase[] {
@@ -109,13 +152,17 @@ function withoutLeadIn(item: Phrase[]): Phrase[] {
   return leadsIn ? item.slice(item.indexOf(verb) + 1) : item;
 }
 
-/** What one item of a list names: its subject, and any known interests in the remarks after it. */
+/** What one item of a list names: its subject, and any interests in the remarks after it. */
 export function meaningsOf(typed: Phrase[]): Meaning[] {
   const item = withoutLeadIn(typed);
-  const [main] = splitAt(item, 'aside');
+  const [main] = splitRemarks(item, false);
   const namesKnown = main.some(isCertain) || main.find(isContent)?.part === 'interest';
-  const [subject, remarks] = namesKnown ? splitAt(item, 'aside', 'place') : splitAt(item, 'aside');
+  const [subject, remarks] = splitRemarks(item, namesKnown);
   const mentioned = knownIn(remarks.filter(isCertain));
-  const social = subject.some(({ wording }) => wording?.entry.category === 'Friends and home');
-  return [...readSubject(subject), ...mentioned.filter((name) => social || !COMPANY.has(name))];
+  const social = subject.some((phrase) => categoryOf(phrase) === 'Friends and home');
+  return [
+    ...readSubject(subject),
+    ...mentioned.filter((name) => social || !COMPANY.has(name)),
+    ...announcedIn(remarks),
+  ];
 }

@@ -58,6 +58,11 @@ test.each([
   ['watching football games with friends', 'Football'],
   ['I like to draw portraits', 'Drawing'],
   ['drinking tea', 'Tea'],
+  ['classical dance, cleaning the house', 'Dance', 'Organizing'],
+  ['dog shows, boat riding', 'Dogs', 'Boating'],
+  ['surfing social media', 'Social media'],
+  ['rock yoga chess', 'Rock', 'Yoga', 'Chess'],
+  ["just started pickleball and I'm hooked", 'Pickleball'],
 ])('splits %j', (typed, ...names) => {
   expect(read(typed)).toEqual(names);
 });
@@ -122,6 +127,23 @@ describe('an unknown interest', () => {
     ]) {
       expect(read(typed).map(interestKey)).toEqual([interestKey('Competitive yo-yo')]);
     }
+  });
+
+  test.each([
+    ['I like hiking I do kendama', 'Hiking', 'Kendama'],
+    ['sports like hurling', 'Sports', 'Hurling'],
+    ['I bake when I am done playing petanque', 'Baking', 'Petanque'],
+    ['yoga after zorbing', 'Yoga', 'Zorbing'],
+    ['chess kendama golf', 'Chess', 'Golf', 'Kendama'],
+    ['kendama in the park', 'Kendama'],
+    ['I collect fountain pens', 'Fountain pens'],
+  ])('is found in %j', (typed, ...names) => {
+    expect(read(typed)).toEqual(names);
+  });
+
+  test('is not made from the scenery around a known one', () => {
+    const typed = ['hiking at Yosemite', 'yoga because I need calm', "reading when it's raining"];
+    expect(readInterests(typed)).toEqual(['Hiking', 'Yoga', 'Reading']);
   });
 
   test('may be in any script, or the name of an object property', () => {

@@ -13,17 +13,19 @@ Hockey +winter-sports +watching-sports: ice hockey, nhl, bruins, blackhawks, red
 Field hockey
 Lacrosse: lax
 Rugby
-~Cricket: ipl, playing cricket, play cricket, watching cricket, watch cricket
+Cricket: ipl
 Ultimate frisbee +yard-games: ~ultimate, frisbee
 Flag football: touch football, powderpuff
 Intramurals: intramural sports, im sports, rec sports, rec league
 Gaelic football
 Australian football: afl, aussie rules
 Kabaddi
+Kho kho
 Handball
 Netball
 Dodgeball
 Kickball
+Throwball
 Water polo +water-sports`,
   'watching-sports': `
 Watching sports: watch sports, sports fan, espn, college sports, sporting events, sports games, ~game days, olympics
@@ -38,7 +40,7 @@ Pro wrestling: wwe, aew, professional wrestling`,
   'racket-sports': `
 Tennis: wimbledon
 Pickleball
-Badminton
+Badminton: shuttle badminton
 Table tennis: ping pong
 ~Squash
 Racquetball
@@ -50,6 +52,7 @@ Disc golf +yard-games: frisbee golf, frolf, disk golf
 Bowling: ~bowl
 Billiards: ~pool, shooting pool, shoot pool, playing pool, play pool, snooker, 8 ball
 Darts: dartboard
+Axe throwing
 Archery +field-sports
 Curling +winter-sports`,
   'combat-sports': `
@@ -64,15 +67,15 @@ Taekwondo: tkd
 Judo
 Fencing`,
   'water-sports': `
-Swimming +training: swim, swimmer
+Swimming +training: swim, swimmer, swimming pool, open water swimming, sea swimming
 ~Diving: springboard diving
 Rowing +paddling: ~crew, rower
-~Surfing +board-sports +seaside: ~surf, go surfing, going surfing, surfer, bodyboarding, boogie boarding
+~Surfing +board-sports +seaside: ~surf, go surfing, going surfing, surfer, bodyboarding, boogie boarding, to surf
 Wakeboarding +boats +board-sports: wakeboard, wakesurfing
 Water skiing +boats: water ski
-Water sports +boats
+Water sports +boats: water activities
 Windsurfing: kitesurfing, kiteboarding
-Scuba diving +seaside: scuba, freediving
+Scuba diving +seaside: scuba, freediving, scuba dive
 Snorkeling +seaside: snorkel, snorkelling`,
   'winter-sports': `
 Skiing: ski, skier, cross country skiing, ~slopes
@@ -87,17 +90,19 @@ Roller skating: rollerblading, rollerblade, roller skate, inline skating, roller
   spirit: `
 Cheerleading +dance: ~cheer, cheerleader, competitive cheer, cheer team, ~cheering
 Gymnastics: gymnast, ~tumbling
+Trampolining: trampoline
 Color guard +ensembles: winter guard, baton twirling
 Parkour +climbing: freerunning`,
   'yard-games': `
 Spikeball: roundnet
 Cornhole
-Yard games: lawn games, bocce, croquet`,
+Kite flying: kites, flying kites, fly kites
+Yard games: lawn games, bocce, croquet, horseshoes, shuffleboard, lawn bowls`,
 };
 
 export const fitness: Shelf = {
   training: `
-Gym: lifting, ~lift, lift weights, lifting weights, ~weights, weightlifting, powerlifting, deadlifting, bodybuilding, weight training, strength training, working out, workout, exercise, exercising, excercise, excercising, fitness, gym rat, gymming, keeping fit, keep fit, staying fit, getting fit, staying in shape, staying active, stay active, stay fit, keeping active, being active, physical activity, ~training
+Gym: lifting, ~lift, lift weights, lifting weights, ~weights, weightlifting, powerlifting, deadlifting, bodybuilding, weight training, strength training, working out, workout, exercise, exercising, excercise, excercising, fitness, gym rat, gymming, keeping fit, keep fit, staying fit, getting fit, staying in shape, staying active, stay active, stay fit, keeping active, being active, physical activity, ~training, weightlift, home workouts
 CrossFit
 Calisthenics: pushups, pullups
 Fitness classes +studio: hiit, orangetheory, workout classes, group fitness, aerobics, f45
@@ -107,9 +112,9 @@ Running +training: ~run, runner, jogging, jog, i run, to run, for a run, on runs
 Track and field: ~track, track n field, run track, ran track, running track, sprinting, pole vault, hurdles
 Cross country: xc, cross country running, run cross country
 Triathlons +cycling: ironman, triathlete
-Walking +trails: walk, hot girl walks, strolling, stroll`,
+Walking +trails: walk, hot girl walks, strolling, stroll, rambling, long walks`,
   cycling: `
-Cycling +running: biking, bike, bicycle, bicycling, cyclist, ~cycle, bike riding, bike rides, riding bikes, riding my bike, road biking
+Cycling +running: biking, bike, bicycle, bicycling, cyclist, ~cycle, bike riding, bike rides, riding bikes, riding my bike, road biking, bike driving
 Mountain biking +trails: mountain bike, mtb
 BMX +skating`,
   studio: `
@@ -122,24 +127,24 @@ Aerial arts: aerial silks, pole fitness, acrobatics
 Stretching`,
   wellbeing: `
 Meditation: meditate, meditating, mindfulness, breathwork
-Wellness +training: ~health, healthy living, healthy lifestyle, being healthy
+Wellness +training: ~health, healthy living, healthy lifestyle, being healthy, keeping healthy, staying healthy, weight loss
 Nutrition +cooking: healthy eating, eating healthy, healthy food
 Mental health +mind
 Self-care +beauty +resting: spa days, ~spa, massages
-Self-improvement: personal development, personal growth, self help, self help books, self development, productivity
+Self-improvement: personal development, personal growth, self help, self help books, self development, productivity, self reflection, motivational videos
 Sauna: cold plunge, ice baths
 Tai chi +studio: qigong`,
 };
 
 export const outdoors: Shelf = {
   trails: `
-Hiking +nature: hike, hiker, trekking, trek, ~trails, hill walking, nature walks
+Hiking +nature: hike, hiker, trekking, trek, ~trails, hill walking, nature walks, bushwalking, mountain hiking
 Camping +nature: ~camp, campfires, bonfires, glamping
-Backpacking +trips
-The outdoors +nature +field-sports +paddling: outdoors, outdoorsy, ~outside, being outside, be outside, going outside, go outside, getting outside, time outside, outdoor activities, outdoor stuff, outdoor sports, outdoor adventures
+Backpacking +trips: ~backpack
+The outdoors +nature +field-sports +paddling: outdoors, outdoorsy, ~outside, being outside, be outside, going outside, go outside, getting outside, time outside, outdoor activities, outdoor stuff, outdoor sports, outdoor adventures, ~outdoor, outdoor recreation
 National parks +trips: state parks
 Mountains
-Geocaching: orienteering
+Geocaching: orienteering, geocache
 Scouting: boy scouts, girl scouts, eagle scout, ~scouts
 Bushcraft: survival skills, wilderness survival`,
   climbing: `
@@ -147,7 +152,7 @@ Rock climbing +trails: climbing, ~climb, climber, rock climb, bouldering, climbi
 Mountaineering +trails: mountain climbing, climbing mountains, ice climbing
 Caving: spelunking
 Slacklining: slackline
-Skydiving: paragliding, bungee jumping, hang gliding, extreme sports`,
+Skydiving: paragliding, bungee jumping, hang gliding, extreme sports, skydive, adventure sports`,
   paddling: `
 Kayaking: kayak
 Canoeing: canoe
@@ -164,7 +169,7 @@ Sunbathing +resting: tanning, pool days, laying out`,
   'field-sports': `
 Fishing +boats: ~fish, to fish, angling, bass fishing, ice fishing, fly fishing
 ~Hunting: go hunting, going hunting, turkey hunting, elk hunting, ~hunt, to hunt, bowhunting, deer hunting, duck hunting
-Target shooting: ~shooting, skeet, skeet shooting, trap shooting, clay shooting, shooting range, ~guns, firearms
+Target shooting: ~shooting, skeet, skeet shooting, trap shooting, clay shooting, shooting range, ~guns, firearms, target practice
 Paintball: paintballing
 Airsoft: laser tag`,
   nature: `
@@ -178,9 +183,9 @@ Metal detecting +collecting
 Foraging: mushroom hunting, mushroom picking, mycology
 Rockhounding: collecting rocks, rock collecting, rock tumbling, fossils, fossil hunting, ~minerals`,
   plants: `
-Gardening +nature: garden, gardener, growing vegetables, growing plants, planting, horticulture, yard work, landscaping
-Houseplants: plants, plant mom, plant dad, succulents, bonsai, indoor plants
+Gardening +nature: garden, gardener, growing vegetables, growing plants, planting, horticulture, yard work, landscaping, lawn care, growing flowers, flower gardening
+Houseplants: plants, plant mom, plant dad, succulents, bonsai, indoor plants, plant care
 ~Flowers: flower arranging, floral design, floristry
-Farming +animals: farm, agriculture, ffa, 4h, ranching, homesteading
+Farming +animals: farm, agriculture, ffa, 4h, ranching, homesteading, raising chickens, keeping chickens
 Beekeeping +animals: ~bees`,
 };

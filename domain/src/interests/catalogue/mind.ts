@@ -2,7 +2,7 @@ import type { Shelf } from './shelf';
 
 export const learning: Shelf = {
   books: `
-Reading +writing +studying: read, reader, books, reading books, novels, bookworm, literature, ~fiction, kindle, booktok, goodreads, bookstores, ~libraries
+Reading +writing +studying: read, reader, books, reading books, novels, bookworm, literature, ~fiction, kindle, booktok, goodreads, bookstores, ~libraries, ebooks, story books
 Book clubs
 Audiobooks +audio: audible
 Fantasy books +fandoms: ~fantasy, fantasy novels, romantasy, acotar, percy jackson, brandon sanderson
@@ -12,11 +12,11 @@ Nonfiction: biographies, memoirs
 Classic literature: ~classics, jane austen, shakespeare
 Historical fiction +history`,
   studying: `
-~Learning: ~learn, learning new things, learn new things, learning new skills, learning something new, ~knowledge
-Studying: ~study, academics, ~school
+~Learning: ~learn, learning new things, learn new things, learning new skills, learning something new, ~knowledge, gaining knowledge
+Studying: ~study, academics, ~school, self study
 Research +science: researching
 Problem solving +puzzles +software: solving problems, solve problems
-Trying new things +trips: try new things, new experiences`,
+Trying new things +trips: try new things, new experiences, discovering new things, exploring new things`,
   science: `
 Science +studying: ~stem
 Astronomy: ~space, outer space, nasa, astrophysics, space exploration, cosmology
@@ -39,7 +39,7 @@ Philosophy +history: stoicism, ethics
 Sociology: anthropology
 Criminology: forensics, criminal justice, forensic science`,
   history: `
-History +books: history buff, ww2, wwii, roman empire
+History +books: history buff, ww2, wwii, roman empire, military history
 Archaeology: archeology
 Mythology +books: folklore, myths`,
   'current-affairs': `
@@ -62,12 +62,14 @@ Game development +video-games: game dev, game design, making games, making video
 Cybersecurity: ~hacking, ethical hacking, infosec, ctf, ~security, cryptography
 Hackathons
 Side projects +making: personal projects
-Open source: linux, github`,
+Open source: linux, github
+Cloud computing: devops, aws`,
   data: `
 AI +software: artificial intelligence, machine learning, ml, deep learning, chatgpt, llm, nlp, computer vision
-Data science +software: ~data, data analysis, data analytics, ~analytics, statistics, ~stats, data visualization, data visualisation`,
+Data science +software: ~data, data analysis, data analytics, ~analytics, statistics, ~stats, data visualization, data visualisation, data mining
+Databases +software: sql`,
   gadgets: `
-Technology +software +engineering: tech, gadgets, ~innovation, information technology
+Technology +software +engineering: tech, gadgets, ~innovation, information technology, smartphones
 Computers +software: ~pc
 PC building +video-games: building pcs, building computers, build computers, build pcs, computer building, computer hardware, ~hardware, homelab
 Mechanical keyboards
@@ -75,7 +77,7 @@ Drones +filmmaking: flying drones, rc cars, rc planes`,
   engineering: `
 Engineering +making +science
 Robotics +software: robots
-Electronics +gadgets: arduino, raspberry pi, circuits, soldering, ham radio
+Electronics +gadgets: arduino, raspberry pi, circuits, soldering, ham radio, iot, internet of things, embedded systems
 Rocketry: model rockets, ~rockets, aerospace`,
   making: `
 3D printing +engineering: 3d printer
@@ -86,14 +88,14 @@ Tinkering +engineering: building things, building stuff, build things, inventing
 
 export const business: Shelf = {
   money: `
-Investing: invest, investments, stocks, stock market, stock trading, ~trading, day trading, options trading, forex
-Finance +enterprise: investment banking, banking, ~money, making money, personal finance, budgeting
+Investing: invest, investments, stocks, stock market, stock trading, ~trading, day trading, options trading, forex, share market
+Finance +enterprise: investment banking, banking, ~money, making money, personal finance, budgeting, earning money
 Crypto: cryptocurrency, bitcoin, blockchain, nft, web3
 Real estate +enterprise
 Economics +current-affairs: econ
 Accounting`,
   enterprise: `
-Business +money
+Business +money: ~management
 Entrepreneurship: entrepreneur, startups, small business, side hustles, starting a business, own business
 Marketing: advertising, branding, public relations, social media marketing
 Consulting: case competitions
@@ -111,7 +113,7 @@ export const faith: Shelf = {
 Faith: religion, god, prayer, praying, pray, ~worship
 Church
 Christianity: jesus, ~christ, following christ, christian faith
-Bible study: bible, scripture, reading the bible, reading my bible, devotionals, ~small group
+Bible study: bible, scripture, reading the bible, reading my bible, devotionals, ~small group, bible reading
 Campus ministry: young life, cru, fca, intervarsity, youth group, ~ministry
 Catholicism: catholic, ~mass, newman center
 Judaism: jewish life, hillel, chabad, shabbat
@@ -122,7 +124,7 @@ Sikhism: gurdwara
 Mission trips +volunteering: missionary work
 Theology +mind`,
   spirituality: `
-Spirituality +faith +wellbeing: manifesting
+Spirituality +faith +wellbeing: manifesting, spiritual growth
 Astrology: zodiac, horoscopes, zodiac signs
 Tarot: tarot cards, tarot reading, reading tarot
 Palm reading: palmistry
@@ -132,7 +134,7 @@ The paranormal: paranormal, ghost hunting, ~ghosts`,
 
 export const service: Shelf = {
   volunteering: `
-Volunteering: volunteer, volunteer work, community service, ~service, giving back, helping others, helping people, help people, help others, community work, social work, social service, key club, red cross, nonprofits
+Volunteering: volunteer, volunteer work, community service, ~service, giving back, helping others, helping people, help people, help others, community work, social work, social service, key club, red cross, nonprofits, community involvement
 Philanthropy: charity, charity work, fundraising, fundraisers, st jude, relay for life
 Dance Marathon: thon
 Habitat for Humanity
@@ -149,7 +151,7 @@ Working with kids +family: working with children, babysitting, nannying, childca
 Summer camp: camp counselor, camp counseling`,
   causes: `
 Sustainability +nature: environment, environmentalism, climate, climate change, conservation, recycling, renewable energy
-Activism +current-affairs +volunteering: social justice, advocacy, human rights, civil rights
+Activism +current-affairs +volunteering: social justice, advocacy, human rights, civil rights, social issues
 Women's rights: feminism, womens empowerment
 LGBTQ advocacy: lgbtq, lgbt`,
   campus: `
