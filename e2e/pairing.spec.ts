@@ -94,6 +94,35 @@ test('an active’s "don’t pair" reaches the chair’s draft', async ({ chapte
   await expect(button(chair, /^Zoe Park, with Elena/)).toBeVisible();
 });
 
+test('a limit that leaves PNMs out is lifted in one tap', async ({ chapter, open }) => {
+  const { event, path } = await party(chapter);
+  const jamie = await chapter.addPnm();
+  await chapter.active.post('/attendance', { eventId: event.id, pnmId: jamie.id });
+  await chapter.admin.post(`/${path}`, { maxPerActive: 1 });
+  const page = await open(chapter.exec, path);
+  await expect(page.getByText('A limit of 1 per active leaves out 1 PNM')).toBeVisible();
+  await button(page, 'Run again with 2 each').click();
+  await expect(button(page, /^Jamie Rivers, with /)).toBeVisible();
+});
+
+test('Home shows an active her PNMs once they are published, offline too', async ({
+  chapter,
+  open,
+}) => {
+  const { event, path } = await party(chapter);
+  await chapter.admin.post(`/${path}`, {});
+  const [chair, home] = [await open(chapter.admin, path), await open(chapter.active)];
+  const zoe = button(home, /Zoe Park.*Rotation 1.*Both like Chess/);
+  await button(chair, 'Publish').click();
+  await expect(zoe).toBeVisible();
+  await expect(home.getByText(`${event.title} · `)).toBeVisible();
+  await expect(button(home, /Ava Stone/)).toBeHidden();
+
+  await home.context().setOffline(true);
+  await zoe.click();
+  await expect(home.getByText('Best matches')).toBeVisible();
+});
+
 test('a bump team is made, put in order and deleted', async ({ chapter, open }) => {
   const page = await open(chapter.exec, 'bump-teams');
   await button(page, 'Add team').click();

@@ -22,6 +22,9 @@ const WHOLE_SCORE = 720_720;
 export type Fit = readonly [sharesAnInterest: number, score: number, tieBreak: number];
 export type FitOf = (pnmId: string, memberId: string) => Fit;
 
+/** More than any tie-break of `fitsIn`: three other links, each counting double, and the faces. */
+export const TURN_IS_DUE = 8;
+
 const NO_FIT: Fit = [0, 0, 0];
 
 /** How well each PNM and each active suit each other, worked out once for all rotations. */

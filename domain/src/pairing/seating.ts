@@ -35,6 +35,10 @@ export class Seating {
     return this.partners.get(pnmId)?.has(memberId) ?? false;
   }
 
+  turnsOf(pnmId: string): number {
+    return this.partners.get(pnmId)?.size ?? 0;
+  }
+
   mayMeet(pnmId: string, memberId: string): boolean {
     return !this.isBarred(pnmId, memberId) && !this.arePaired(pnmId, memberId);
   }

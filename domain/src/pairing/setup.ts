@@ -17,6 +17,10 @@ const idsOn = ({ memberIds, pnmIds }: Roll): string[] => [...memberIds, ...pnmId
 export const evenLimit = ({ memberIds, pnmIds }: Roll): number =>
   Math.max(1, Math.ceil(pnmIds.length / Math.max(1, memberIds.length)));
 
+/** How many PNMs the limit leaves without a place in each rotation. */
+export const placesShort = ({ memberIds, pnmIds, limit }: Plan): number =>
+  memberIds.length > 0 ? Math.max(0, pnmIds.length - memberIds.length * limit) : 0;
+
 const heaviestLoad = (pairs: readonly Pair[]): number =>
   [...groupBy(pairs, ({ rotation, memberId }) => `${rotation} ${memberId}`).values()].reduce(
     (most, { length }) => Math.max(most, length),

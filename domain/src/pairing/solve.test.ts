@@ -4,7 +4,7 @@ import { chunked } from '../common/lists';
 import { fitsIn, type Problem } from './fit';
 import { rotationsUpTo } from './seating';
 import { solve, solveInTurn } from './solve';
-import { everyRotation, highest, merit } from './testing/brute-force';
+import { dueATurn, everyRotation, highest, merit } from './testing/brute-force';
 import { aProblem, expectHardRules, named, problems } from './testing/problems';
 
 const inTurn = (problem: Problem) => solveInTurn(problem, fitsIn(problem)).pairs();
@@ -21,13 +21,15 @@ it('equals brute force in every rotation, given the ones before', () => {
       const pairs = inTurn(problem);
       for (const rotation of rotationsUpTo(problem.plan.settings.rotations)) {
         const settled = pairs.filter((pair) => pair.locked || pair.rotation < rotation);
+        const due = dueATurn(problem, rotation, settled);
         const best = highest(
-          everyRotation(problem, rotation, settled).map((way) => merit(problem, way)),
+          everyRotation(problem, rotation, settled).map((way) => merit(problem, way, due)),
         );
         expect(
           merit(
             problem,
             pairs.filter((pair) => pair.rotation === rotation),
+            due,
           ),
         ).toEqual(best);
       }
@@ -88,6 +90,24 @@ it.each([
     { met: new Set(['ava kai']) },
   );
   expect(named(solve(problem))).toEqual([expected]);
+});
+
+describe('with a limit too low for everyone', () => {
+  const request = { rotations: 3, maxPerActive: 1 };
+
+  it('has equally matched PNMs take turns', () => {
+    const pnms = { a: [], b: [], c: [], d: [], e: [], f: [] };
+    const pairs = solve(aProblem(pnms, { kai: [], lee: [] }, request));
+    expect(pairs.map(({ pnmId }) => pnmId).sort()).toEqual(Object.keys(pnms));
+  });
+
+  it('still puts a shared interest before a turn', () => {
+    const pnms = { a: ['Golf'], b: ['Golf'], c: [] };
+    const pairs = solve(aProblem(pnms, { kai: ['Golf'], lee: ['Golf'] }, request));
+    expect(named(pairs.filter(({ pnmId }) => pnmId === 'c'))).toEqual([
+      expect.stringMatching(/^3/),
+    ]);
+  });
 });
 
 it('falls back on the cycle when the best early rotations would strand people', () => {

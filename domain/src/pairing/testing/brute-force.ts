@@ -3,8 +3,22 @@ import { coupleKey } from '../../matching/met';
 import type { Problem } from '../fit';
 import type { Couple, DraftPair } from '../schema';
 
+/** Of the PNMs with no settled pair in this rotation, those with the fewest in any. */
+export function dueATurn({ plan }: Problem, rotation: number, settled: DraftPair[]): string[] {
+  const pairsOf = (id: string) => settled.filter(({ pnmId }) => pnmId === id);
+  const waiting = plan.pnmIds.filter((id) =>
+    pairsOf(id).every((pair) => pair.rotation !== rotation),
+  );
+  const fewest = Math.min(...waiting.map((id) => pairsOf(id).length));
+  return waiting.filter((id) => pairsOf(id).length === fewest);
+}
+
 /** The goals in order, each the higher the better. */
-export function merit({ plan, pnms, members, met }: Problem, couples: Couple[]): number[] {
+export function merit(
+  { plan, pnms, members, met }: Problem,
+  couples: Couple[],
+  due: string[],
+): number[] {
   const grounds = couples.flatMap(({ pnmId, memberId }) => {
     const pnm = pnms.find(({ id }) => id === pnmId);
     const member = members.find(({ id }) => id === memberId);
@@ -15,12 +29,13 @@ export function merit({ plan, pnms, members, met }: Problem, couples: Couple[]):
   const links = grounds.flatMap(({ related, hometown, major }) => [related[0], hometown, major]);
   const wantsFamiliar = plan.settings.faces === 'familiar';
   const faces = couples.filter((couple) => met.has(coupleKey(couple)) === wantsFamiliar);
+  const turns = couples.filter(({ pnmId }) => due.includes(pnmId));
   return [
     couples.length,
     -total(loads.map((load) => load ** 2)),
     grounds.filter(({ shared }) => shared.length > 0).length,
     Math.round(total(grounds.map(({ score }) => score)) * 1e6),
-    links.filter(Boolean).length * 2 + faces.length,
+    turns.length * 8 + links.filter(Boolean).length * 2 + faces.length,
   ];
 }
 
