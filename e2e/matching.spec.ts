@@ -101,3 +101,34 @@ test('an exec accepts suggested interests and merges one into another', async ({
   await expect(page.getByText('Pickleball → Tennis')).toBeVisible();
   expect(await interests()).toEqual(['Tennis', 'Golf']);
 });
+
+test('a typo that came in unasked is offered to an exec', async ({ chapter, open }) => {
+  const { id } = await chapter.addPnm({ interests: ['swiming', 'kendama'] });
+  const page = await open(chapter.exec, 'interests');
+  await page.getByRole('radio', { name: 'All interests' }).click();
+  await expect(page.getByRole('heading', { name: 'Likely typos · 1' })).toBeVisible();
+  await page.getByRole('button', { name: /Swiming.*Swimming\?/ }).click();
+  await page.getByRole('button', { name: 'Change it for everyone' }).click();
+  await expect
+    .poll(async () => (await chapter.exec.get(`/pnms/${id}`)).interests)
+    .toEqual(['Swimming', 'Kendama']);
+});
+
+test('Matching asks for a PNM at once, and narrows to an event', async ({ chapter, open }) => {
+  await likes(chapter.active, 'Golf');
+  const { id } = await chapter.addPnm({ interests: ['Golf'] });
+  await chapter.addEvent({
+    title: 'Taco night',
+    hostIds: [chapter.active.id],
+    expectedPnmIds: [id],
+  });
+  const page = await open(chapter.exec, 'matching');
+  await page.getByRole('radio', { name: 'A PNM' }).click();
+  await page.getByText('Jamie Rivers').click();
+  await expect(page.getByRole('button', { name: /Casey Brooks.*Golf/ })).toBeVisible();
+
+  await page.getByRole('radio', { name: 'An event' }).click();
+  await page.getByRole('button', { name: /Choose an event.*3 actives/ }).click();
+  await page.getByText('Taco night').click();
+  await expect(page.getByRole('button', { name: /Taco night.*1 PNM · 1 active/ })).toBeVisible();
+});

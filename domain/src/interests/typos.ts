@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import type { InterestCount } from './counts';
 import { interestKey, knownInterest } from './reader';
 import { renamesOf } from './renames';
 import { searchForms, termsFor, type ChapterInterests, type Term } from './vocabulary';
@@ -38,4 +39,20 @@ export function likelyMeant(interest: string, chapter: ChapterInterests = {}): s
     if (slips <= most && slips < (best?.slips ?? Infinity)) best = { term, slips };
   }
   return best?.term.name ?? null;
+}
+
+export type Typo = InterestCount & { meant: string };
+
+/** Each search reads the whole vocabulary, so a list with thousands of odd names is cut short. */
+const MOST_CHECKED = 100;
+
+/** The chapter's own interests that look like slips. Imports and forms had nobody to ask. */
+export function likelyTypos(chapter: ChapterInterests): Typo[] {
+  return (chapter.counts ?? [])
+    .filter(({ name }) => !knownInterest(name))
+    .slice(0, MOST_CHECKED)
+    .flatMap((interest) => {
+      const meant = likelyMeant(interest.name, chapter);
+      return meant ? [{ ...interest, meant }] : [];
+    });
 }

@@ -19,3 +19,9 @@ it('ranks actives by PNMs matched, then by total score', () => {
   ]);
   expect(ranked[0]).toMatchObject({ shared: ['Chess', 'Golf'], totalScore: expect.closeTo(0.7) });
 });
+
+it("lists an active's PNMs with the best match first", () => {
+  const pnms = [aPnm('sam', ['Golf', 'Yoga']), aPnm('ava', ['Golf'])];
+  const [ranked] = rankActives({ members: [aMember('kai', ['Golf'])], pnms });
+  expect(ranked?.matched.map(({ id }) => id)).toEqual(['ava', 'sam']);
+});

@@ -7,7 +7,7 @@ import { traitsOf } from './traits';
 
 export interface RankedActive {
   member: Member;
-  /** The PNMs with a score of 0.2 and up. */
+  /** The PNMs with a score of 0.2 and up, the best first. */
   matched: Pnm[];
   /** The sum of the member's scores with every PNM there. */
   totalScore: number;
@@ -20,13 +20,15 @@ const SAME_TOTAL = 1e-9;
 
 function standing(member: Member, pnms: readonly Pnm[]): RankedActive {
   const mine = traitsOf(member);
-  const matched: Pnm[] = [];
+  const scored: { pnm: Pnm; score: number }[] = [];
   let totalScore = 0;
   for (const [pnm, count] of sharedCounts(member, pnms)) {
     const theirs = traitsOf(pnm);
-    totalScore += jaccard(count, mine, theirs);
-    if (isMatch(count, mine, theirs)) matched.push(pnm);
+    const score = jaccard(count, mine, theirs);
+    totalScore += score;
+    if (isMatch(count, mine, theirs)) scored.push({ pnm, score });
   }
+  const matched = scored.sort((a, b) => b.score - a.score).map(({ pnm }) => pnm);
   const shared = [...mine.interests]
     .map(([key, name]) => ({ name, holders: holdersAmong(pnms).get(key)?.length ?? 0 }))
     .filter(({ holders }) => holders > 0)

@@ -11,13 +11,20 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useChapterInterests } from './use-chapter-interests';
 
-export function MergeSheet({ from, onClose }: { from: string; onClose(): void }) {
+interface MergeSheetProps {
+  from: string;
+  /** What a likely typo was meant to be. */
+  meant?: string;
+  onClose(): void;
+}
+
+export function MergeSheet({ from, meant = '', onClose }: MergeSheetProps) {
   const client = useClient();
   const { toast } = useFeedback();
   const chapter = useChapterInterests();
   const form = useForm({
     schema: typedMerge,
-    initialValues: { from, to: '' },
+    initialValues: { from, to: meant },
     async onSubmit(body) {
       await client.call(mergeInterests, { body });
       toast(`${from} is now ${body.to}`);

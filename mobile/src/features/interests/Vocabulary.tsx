@@ -2,8 +2,9 @@ import { endMerge } from '@chapter/domain/interests/endpoints';
 import { categoryOf } from '@chapter/domain/interests/related';
 import type { InterestCount } from '@chapter/domain/interests/counts';
 import type { InterestMerge } from '@chapter/domain/interests/schema';
+import { likelyTypos, type Typo } from '@chapter/domain/interests/typos';
 import { searchBy } from '@chapter/domain/search/words';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useClient } from '@/data/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -15,7 +16,7 @@ import { SearchField } from '@/ui/SearchField';
 import { MergeSheet } from './MergeSheet';
 import { useChapterInterests } from './use-chapter-interests';
 
-type Entry = InterestCount | InterestMerge;
+type Entry = InterestCount | Typo | InterestMerge;
 
 const nameOf = (entry: Entry) => ('name' in entry ? entry.name : `${entry.from} → ${entry.to}`);
 
@@ -23,9 +24,14 @@ const nameOf = (entry: Entry) => ('name' in entry ? entry.name : `${entry.from} 
 export function Vocabulary() {
   const client = useClient();
   const { attempt } = useFeedback();
-  const { counts, merges } = useChapterInterests();
+  const chapter = useChapterInterests();
+  const { typos, others } = useMemo(() => {
+    const typos = likelyTypos(chapter);
+    const names = new Set(typos.map(({ name }) => name));
+    return { typos, others: chapter.counts.filter(({ name }) => !names.has(name)) };
+  }, [chapter]);
   const [query, setQuery] = useState('');
-  const [merging, setMerging] = useState<string>();
+  const [merging, setMerging] = useState<{ name: string; meant?: string }>();
   const found = (entries: readonly Entry[]) =>
     query.trim() ? searchBy(entries, query, nameOf) : entries;
 
@@ -41,9 +47,9 @@ export function Vocabulary() {
         title={entry.name}
         subtitle={joinFacts(
           `Listed by ${formatCount(entry.count)}`,
-          categoryOf(entry.name) ?? 'The chapter’s own',
+          'meant' in entry ? `${entry.meant}?` : (categoryOf(entry.name) ?? 'The chapter’s own'),
         )}
-        onPress={() => setMerging(entry.name)}
+        onPress={() => setMerging(entry)}
       />
     ) : (
       <Row
@@ -69,8 +75,9 @@ export function Vocabulary() {
           <SearchField value={query} onChangeText={setQuery} placeholder="Search interests" />
         }
         sections={[
-          { title: 'Merged', items: found(merges) },
-          { title: 'Tap one to merge or rename it', items: found(counts) },
+          { title: 'Likely typos', items: found(typos) },
+          { title: 'Merged', items: found(chapter.merges) },
+          { title: 'Tap one to merge or rename it', items: found(others) },
         ]}
         keyOf={nameOf}
         renderItem={renderItem}
@@ -82,7 +89,13 @@ export function Vocabulary() {
           />
         }
       />
-      {merging && <MergeSheet from={merging} onClose={() => setMerging(undefined)} />}
+      {merging && (
+        <MergeSheet
+          from={merging.name}
+          meant={merging.meant}
+          onClose={() => setMerging(undefined)}
+        />
+      )}
     </>
   );
 }

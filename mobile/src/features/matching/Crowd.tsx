@@ -1,10 +1,9 @@
 import { inPlay, peopleAt } from '@chapter/domain/matching/people';
 import { useMemo } from 'react';
 import { useRow, useRowsBy } from '@/data/hooks';
-import { joinFacts, plural } from '@/ui/format';
 import { Notice } from '@/ui/Notice';
 import { ActiveRanking } from './ActiveRanking';
-import { GroupList } from './GroupList';
+import { GroupList, headcount } from './GroupList';
 import { EventSubject } from './Subject';
 import { usePeople } from './use-people';
 
@@ -30,14 +29,7 @@ export function Crowd({ view, eventId }: { view: 'actives' | 'groups'; eventId?:
 
   const header = (
     <>
-      <EventSubject
-        title={event?.title ?? 'Whole chapter'}
-        subtitle={joinFacts(
-          plural(people.pnms.length, 'PNM'),
-          plural(people.members.length, 'active'),
-          'Choose an event',
-        )}
-      />
+      <EventSubject event={event} headcount={headcount(people)} />
       {unlisted.length > 0 && <Notice message={unlisted.join(' ')} />}
     </>
   );

@@ -20,7 +20,7 @@ interface GroupListProps {
 }
 
 const keyOf = ({ interest }: InterestGroup) => interest;
-const headcount = ({ members, pnms }: People) =>
+export const headcount = ({ members, pnms }: People) =>
   joinFacts(plural(pnms.length, 'PNM'), plural(members.length, 'active'));
 
 /** Actives and PNMs around each common interest, largest first. */
@@ -63,9 +63,7 @@ export function GroupList({ people, header, eventId }: GroupListProps) {
             subtitle={headcount(group)}
             onPress={() => setOpen(group)}
           >
-            <Text variant="meta" numberOfLines={1}>
-              {formatNames(group.pnms.map(nameOf))}
-            </Text>
+            <Text variant="meta">{formatNames(group.pnms.map(nameOf))}</Text>
           </Row>
         )}
         empty={

@@ -1,4 +1,3 @@
-import { fullName } from '@chapter/domain/pnms/schema';
 import { useState } from 'react';
 import { useRow } from '@/data/hooks';
 import type { ScreenProps } from '@/navigation/screen';
@@ -18,12 +17,10 @@ const VIEWS = [
 
 function ChosenPnm({ pnmId }: { pnmId?: string }) {
   const pnm = useRow('pnms', pnmId);
-  if (!pnm)
-    return <PnmSubject title="Choose a PNM" subtitle="See which actives share their interests" />;
   return (
     <>
-      <PnmSubject title={fullName(pnm)} subtitle={pnm.interests.join(', ') || 'No interests yet'} />
-      <PnmMatches whole pnm={pnm} />
+      <PnmSubject pnm={pnm} />
+      {pnm && <PnmMatches whole pnm={pnm} />}
     </>
   );
 }

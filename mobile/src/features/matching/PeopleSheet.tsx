@@ -25,8 +25,8 @@ export function PeopleSheet({ people: { members, pnms }, ...sheet }: PeopleSheet
       <Stack grow>
         <List<Someone>
           sections={[
-            { title: 'PNMs', items: pnms },
             { title: 'Actives', items: members },
+            { title: 'PNMs', items: pnms },
           ]}
           keyOf={idOf}
           renderItem={(person) => (

@@ -1,64 +1,72 @@
-import { compareText } from '@chapter/domain/common/lists';
-import { inPlay } from '@chapter/domain/matching/people';
-import { fullName } from '@chapter/domain/pnms/schema';
+import type { RushEvent } from '@chapter/domain/events/schema';
+import { fullName, type Pnm } from '@chapter/domain/pnms/schema';
 import { useState } from 'react';
-import { useRows } from '@/data/hooks';
 import { useNavigator } from '@/navigation/use-navigator';
-import { formatWhen } from '@/ui/format';
 import { PickerSheet } from '@/ui/PickerSheet';
 import { Row } from '@/ui/Row';
-import { PnmAvatar } from '../photos/PnmAvatar';
-import { usePeople } from './use-people';
+import { usePnmChoices } from '../events/people';
+import { EventPicker } from '../pnms/pickers';
 
-interface SubjectProps {
-  title: string;
-  subtitle: string;
+const NOBODY: string[] = [];
+
+function PnmChooser({ onClose }: { onClose(): void }) {
+  const { setParams } = useNavigator();
+  return (
+    <PickerSheet
+      visible
+      title="Choose a PNM"
+      items={usePnmChoices(NOBODY)}
+      onPick={([pnmId]) => setParams({ pnmId })}
+      onClose={onClose}
+    />
+  );
 }
 
-/** The row that says whose matches are shown, and opens the choice of another. */
-export function PnmSubject(row: SubjectProps) {
-  const { setParams } = useNavigator();
-  const { pnms } = inPlay(usePeople());
-  const [choosing, setChoosing] = useState(false);
-  const items = (choosing ? pnms : [])
-    .map((pnm) => ({
-      id: pnm.id,
-      title: fullName(pnm),
-      subtitle: pnm.interests.join(', '),
-      leading: <PnmAvatar pnm={pnm} />,
-    }))
-    .sort((a, b) => compareText(a.title, b.title));
+/** Says whose matches are shown, and opens the choice of another: at once, if there is nobody. */
+export function PnmSubject({ pnm }: { pnm?: Pnm }) {
+  const [choosing, setChoosing] = useState(!pnm);
   return (
     <>
-      <Row card chevron icon="person-outline" {...row} onPress={() => setChoosing(true)} />
-      <PickerSheet
-        visible={choosing}
-        title="Choose a PNM"
-        items={items}
-        onPick={([pnmId]) => setParams({ pnmId })}
-        onClose={() => setChoosing(false)}
+      <Row
+        card
+        chevron
+        icon="person-outline"
+        title={pnm ? fullName(pnm) : 'Choose a PNM'}
+        subtitle={
+          pnm
+            ? pnm.interests.join(', ') || 'No interests yet'
+            : 'See which actives share their interests'
+        }
+        onPress={() => setChoosing(true)}
       />
+      {choosing && <PnmChooser onClose={() => setChoosing(false)} />}
     </>
   );
 }
 
-export function EventSubject(row: SubjectProps) {
+export function EventSubject({ event, headcount }: { event?: RushEvent; headcount: string }) {
   const { setParams } = useNavigator();
   const [choosing, setChoosing] = useState(false);
-  const items = [...useRows('events')]
-    .sort((a, b) => compareText(b.startAt, a.startAt))
-    .map(({ id, title, startAt }) => ({ id, title, subtitle: formatWhen(startAt) }));
   return (
     <>
-      <Row card chevron icon="calendar-outline" {...row} onPress={() => setChoosing(true)} />
-      <PickerSheet
-        visible={choosing}
-        title="Choose an event"
-        noneLabel="Whole chapter"
-        items={items}
-        onPick={([eventId]) => setParams({ eventId })}
-        onClose={() => setChoosing(false)}
+      <Row
+        card
+        chevron
+        icon="calendar-outline"
+        title={event?.title ?? 'Choose an event'}
+        subtitle={event ? headcount : `Whole chapter: ${headcount}`}
+        onPress={() => setChoosing(true)}
       />
+      {choosing && (
+        <EventPicker
+          title="Choose an event"
+          lead="upcoming"
+          noneLabel="Whole chapter"
+          current={event?.id}
+          onPick={(chosen) => setParams({ eventId: chosen?.id })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </>
   );
 }
