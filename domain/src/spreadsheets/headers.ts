@@ -20,10 +20,17 @@ const SOMEONE_ELSE = anyWord(
     'referral|rho gamma|point person|next of kin',
 );
 
+const THINGS = '(?:chapter|event|party|school|dorm|hall|team|group|club|company|organization)';
+const NAME_OF_A_THING = anyWord(`${THINGS} name|name of (?:your |the )?${THINGS}`);
+
+const THE_PERSON =
+  'potential new members?|pnms?|rushees?|students?|applicants?|candidates?|prospects?|' +
+  'recruits?|attendees?|guests?|participants?|registrants?|invitees?';
+
 const FILLER = new RegExp(
   anyWord(
-    'potential new members?|pnms?|rushees?|students?|applicants?|candidates?|prospects?|' +
-      'recruits?|whats?|which|wheres?|when|is|are|do|does|will|did|you|your|yours|youre|my|' +
+    `${THE_PERSON}|primary|` +
+      'whats?|which|wheres?|when|is|are|do|does|will|did|you|your|yours|youre|my|' +
       'the|a|an|of|and|or|please|enter|list|provide|type|tell us|some|any|s|required|' +
       'optional|if known|(?:pick|select|check|choose) all that apply',
   ),
@@ -60,22 +67,26 @@ const PLAIN: [Target, RegExp, number][] = [
     4,
   ],
   ['hometown', only('home ?(?:town|city)(?: (?:city )?state)?|from|city state'), 4],
-  ['hometown', only('city|town|home|origin|grow up|originally from|from originally'), 2],
+  [
+    'hometown',
+    only('(?:permanent )?(?:city|town)|home|origin|grow up|originally from|from originally'),
+    2,
+  ],
   [
     'major',
     only(
-      '(?:(?:intended|academic|college|current|declared|planned|primary) )?majors?(?: minors?)?|' +
-        '(?:field|area|course|program) study|study(?:ing)?|majoring in',
+      '(?:(?:intended|academic|college|current|declared|planned) )?' +
+        '(?:majors?(?: minors?)?|(?:field|area|course|program) study)|study(?:ing)?|majoring in',
     ),
     4,
   ],
-  ['major', only('program|degree|concentration'), 1],
+  ['major', only('program|degree|concentration|academic interests?'), 1],
   ['gpa', only('(?:(?:cumulative|cum|current|college|overall) )*(?:gpa|grade point average)'), 4],
   [
     'interests',
     only(
       '(?:(?:favorite|personal|other|main|top) )?(?:(?:interests?|hobby|hobbies|activities|' +
-        'passions|sports|extracurriculars?) ?)+(?:number )?\\d*|likes|into|(?:like to )?for fun',
+        'passions|sports|extracurriculars?) ?)+(?:number )?\\d*|sports played|likes|into|(?:like to )?for fun',
     ),
     4,
   ],
@@ -99,7 +110,9 @@ const HINTS: [Target, RegExp, number][] = [
   ['hometown', anyWord('home ?town|are you from'), 1],
   ['major', /^(?!.*\b(?:why|second|2nd|double)\b).*\b(?:your major|you studying)\b|^major\b/, 1],
   ['interests', anyWord('hobbies|your interests|for fun|(?:free|spare) time'), 1],
-  ['fullName', only('pnms?|rushees?|students?|applicants?|recruits?|potential new members?'), 2],
+  ['fullName', only(THE_PERSON), 2],
+  ['firstName', anyWord('first name'), 0.9],
+  ['lastName', anyWord('last name'), 0.9],
   ['phone', only('(?:(?:whats |what is )?your |contact |best )?(?:number|contact)(?: info)?'), 1],
 ];
 
@@ -121,7 +134,10 @@ export function isAboutSomethingElse(header: string): boolean {
   const words = wordsOf(header);
   return (
     SOMEONE_ELSE.test(words) ||
-    /\b(?:(?:student|school|campus|university) (?:id|number)|as typed)\b/.test(words) ||
+    NAME_OF_A_THING.test(words) ||
+    /\b(?:(?:student|school|campus|university) (?:id|number)|family (?:e ?mail|phone)|as typed)\b/.test(
+      words,
+    ) ||
     (/\b(?:high school|hs)\b/.test(words) && !/\bgpa\b/.test(words))
   );
 }

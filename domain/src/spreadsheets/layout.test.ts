@@ -74,6 +74,15 @@ test.each([
   ['Name|City|State', 'Ava Stone|Austin|TX', 'fullName hometown hometown'],
   ['Name|Email|School email', 'Ava Stone||ava@example.edu', 'fullName detail email'],
   ['Email|Dorm', 'a@example.edu|East Hall', 'email detail'],
+  ['Event name|Attendee name', 'Open House|Ava Stone', 'detail fullName'],
+  ['Name of your dorm|Email', 'East Hall|a@example.edu', 'detail email'],
+  ['Guest|Intended field of study|Sports played', 'Ava Stone|Bio|golf', 'fullName major interests'],
+  ['Member last name|Member first name', 'Stone|Ava', 'lastName firstName'],
+  [
+    'Participant|Primary phone|Permanent city',
+    'Ava Stone|2025550101|Reno',
+    'fullName phone hometown',
+  ],
   ['PNM #|Party', '112|Blue', 'pnmNumber detail'],
   [
     'Vorname|Nachname|Post|Handy',
