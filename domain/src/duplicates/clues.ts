@@ -1,9 +1,9 @@
-import { isSuffix } from '../capture/names';
+import { isParticle, isSuffix } from '../capture/names';
 import { foldName, keysOf, perRow, type Person } from './keys';
 import { givenNamesFor } from './nicknames';
 
 export const EXACT_REASONS = ['name', 'phone', 'email', 'number'] as const;
-export type NearReason = 'nickname' | 'spelling' | 'swapped' | 'initial';
+export type NearReason = 'nickname' | 'spelling' | 'swapped' | 'initial' | 'surname';
 export type DuplicateReason = (typeof EXACT_REASONS)[number] | NearReason;
 
 /** A person is filed under `filed`, and finds the people who are filed under `sought`. */
@@ -48,13 +48,25 @@ function spellingClues(first: string, last: string): Clue[] {
   return clues;
 }
 
+/** Ava Stone-Ruiz may have given her name as Ava Stone or Ava Ruiz. */
+function surnameClues(first: string, lastWords: string[]): Clue[] {
+  const [own, other] = lastWords.length > 1 ? ['part', 'sole'] : ['sole', 'part'];
+  return lastWords
+    .filter((word) => word.length > 1 && !isParticle(word))
+    .map((word) => ({
+      reason: 'surname',
+      filed: `${own}:${first}/${word}`,
+      sought: `${other}:${first}/${word}`,
+    }));
+}
+
 function nearClues(person: Person): Clue[] {
   const firstWords = foldName(person.firstName).split(' ');
   const first = firstWords.join('');
-  const last = foldName(person.lastName)
+  const lastWords = foldName(person.lastName)
     .split(' ')
-    .filter((word, at) => at === 0 || !isSuffix(word))
-    .join('');
+    .filter((word, at) => at === 0 || !isSuffix(word));
+  const last = lastWords.join('');
   if (!first || !last) return [];
 
   const [own, other] = last.length === 1 ? ['initial', 'whole'] : ['whole', 'initial'];
@@ -63,6 +75,7 @@ function nearClues(person: Person): Clue[] {
     { reason: 'swapped', filed: `swapped:${first}/${last}`, sought: `swapped:${last}/${first}` },
     ...spellingClues(first, last),
     ...givenNames.map((given) => mutual('nickname', `${given}/${last}`)),
+    ...surnameClues(first, lastWords),
     ...givenNames.map((given): Clue => ({
       reason: 'initial',
       filed: `${own}:${given}/${last[0]}`,

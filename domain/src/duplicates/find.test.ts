@@ -74,6 +74,8 @@ describe('a near miss', () => {
     ['Jamie|Rivers', 'Jaime|Rivers', 'spelling'],
     ['Sarah|Cole', 'Sara|Cole', 'spelling'],
     ['De Shawn|Ruiz Jr.', 'DeShawn|Ruiz', 'spelling'],
+    ['Ava|Stone-Ruiz', 'Ava|Stone', 'surname'],
+    ['Ana|García López', 'Ana|Lopez', 'surname'],
     ['Wei|Zhang', 'Zhang|Wei', 'swapped'],
     ['Jacob|Smith', 'Jake|S.', 'initial'],
   ])('is found between %s and %s', (a, b, reason) => {

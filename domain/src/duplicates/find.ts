@@ -83,6 +83,7 @@ const WORDING: Record<DuplicateReason, string> = {
   nickname: 'Another form of the first name',
   spelling: 'Nearly the same spelling',
   swapped: 'First and last name swapped',
+  surname: 'Same first name and part of the last name',
   initial: 'Same first name and last initial',
 };
 

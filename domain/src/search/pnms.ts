@@ -67,9 +67,16 @@ function wordScorer(query: string): (keys: SearchKeys) => number {
     return total;
   }
 
+  const runsTogether = ({ tails }: SearchKeys) =>
+    squashed !== '' && tails.some((tail) => tail.startsWith(squashed));
+  /** "vandenberg anna": the last name leads, with or without its spaces. */
+  const [last = '', first = ''] = typed;
+  const runsTogetherTurned = ({ tails: [whole = '', ...later] }: SearchKeys) =>
+    typed.length === 2 &&
+    later.some((tail) => tail.startsWith(last) && whole.slice(0, -tail.length).startsWith(first));
+
   return (keys) =>
-    byWords(keys) ||
-    (squashed && keys.tails.some((tail) => tail.startsWith(squashed)) ? SCORE.loose : 0);
+    byWords(keys) || (runsTogether(keys) || runsTogetherTurned(keys) ? SCORE.loose : 0);
 }
 
 function scorerFor(query: string): (keys: SearchKeys) => number {

@@ -28,6 +28,8 @@ describe('searchPnms', () => {
     ['mary kate st', ['mary']],
     ['marykate', ['mary']],
     ['vandenberg', ['berg']],
+    ['vandenberg anna', ['berg']],
+    ['stone marykate', ['mary']],
     ['ruiz', ['mike']],
     ['mike', ['mike']],
     ['0143', ['zoe']],
