@@ -30,12 +30,17 @@ export function nameKey({ firstName, lastName }: Person): string | null {
   return first && last ? `${first} ${last}` : null;
 }
 
-/** The digits to dial, without an extension, the US country code or the prefix for abroad. */
-export function phoneKey(phone: Typed): string | null {
-  const digits = (phone ?? '')
+/** Also drops the "(0)" of "+44 (0)20 …", which is not dialled either. */
+export const withoutExtension = (phone: string): string =>
+  phone
     .normalize('NFKC')
     .replace(/(\d\s?,?\s?)(?:x|ext|#).*/is, '$1')
-    .replace(/\(0\)|\D/g, '')
+    .replace('(0)', '');
+
+/** The digits to dial, without an extension, the US country code or the prefix for abroad. */
+export function phoneKey(phone: Typed): string | null {
+  const digits = withoutExtension(phone ?? '')
+    .replace(/\D/g, '')
     .replace(/^(?:011|00)(?=\d{9})/, '')
     .replace(/^1(?=\d{10}$)/, '');
   return digits.length < SHORTEST_PHONE ? null : digits;

@@ -1,6 +1,7 @@
+import { withoutExtension } from '@chapter/domain/duplicates/keys';
 import { openUrl } from './open-url';
 
-const dialable = (phone: string) => phone.replace(/[^\d+]/g, '');
+const dialable = (phone: string) => withoutExtension(phone).replace(/[^\d+]/g, '');
 
 export const startCall = (phone: string) => openUrl(`tel:${dialable(phone)}`);
 

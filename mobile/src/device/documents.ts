@@ -10,5 +10,8 @@ export interface PickedDocument {
 /** Answers null if the user backs out. */
 export async function pickDocument(mimeTypes = ['*/*']): Promise<PickedDocument | null> {
   const picked = (await getDocumentAsync({ type: mimeTypes })).assets?.[0];
-  return picked ? { name: picked.name, file: new File(picked.uri) } : null;
+  if (!picked) return null;
+  // The picker's copy has a random name, and Expo's FormData sends the file's own name.
+  const file = Object.defineProperty(new File(picked.uri), 'name', { value: picked.name });
+  return { name: picked.name, file };
 }
