@@ -2,6 +2,7 @@ import { register, signIn } from '@chapter/domain/accounts/endpoints';
 import type { AnswerOf, CallOf, Endpoint } from '@chapter/domain/api/endpoint';
 import { forbidden } from '@chapter/domain/api/refusal';
 import { createChapter, joinChapter } from '@chapter/domain/chapters/endpoints';
+import { folder } from './folder';
 import { asFile, asJson, createHttp, type Call, type Reader, type Upload } from './http';
 import type { OutboxItem } from './outbox-item';
 import type { Platform } from './platform';
@@ -116,6 +117,8 @@ export function createClient(platform: Platform) {
       refusalListeners.add(listener);
       return () => void refusalListeners.delete(listener);
     },
+    /** Storage of a feature's own, which signing out or being removed wipes. */
+    folder: (name: string) => folder(membership().storage, name),
     setValue: (key: string, value: unknown) => session.membership()?.setValue(key, value),
 
     register: async (body: BodyOf<typeof register>) =>

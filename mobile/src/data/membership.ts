@@ -85,6 +85,7 @@ export function createMembership(parts: MembershipParts) {
   return {
     memberId,
     headers,
+    storage,
     outbox,
     flush,
     send: context.send,

@@ -30,7 +30,14 @@ export function Avatar({ name, source, size = 40, square }: AvatarProps) {
       </Text>
       {source && (
         // Without the key, a recycled list row shows the last person's face while this one loads.
-        <Image source={source} recyclingKey={source.uri} alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={source}
+          recyclingKey={source.uri}
+          alt=""
+          // Nothing wipes the disk cache when someone signs out.
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

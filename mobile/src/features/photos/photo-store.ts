@@ -1,12 +1,10 @@
 import { getPhoto } from '@chapter/domain/photos/endpoints';
 import { photoIdOf, type PhotoSize } from '@chapter/domain/photos/photo';
-import { Image } from 'expo-image';
 import * as z from 'zod';
 import type { Client } from '@/data/client';
-import { folder, wipe } from '@/data/folder';
+import { wipe } from '@/data/folder';
 import { queuedPhotoId } from '@/data/queued/photos';
 import { ignore } from '@/data/timing';
-import { storage } from '@/device/storage';
 
 /** Many screens of faces, in about 4 MB. */
 const THUMBNAILS_IN_MEMORY = 300;
@@ -16,9 +14,7 @@ export const jpegUri = (base64: string): string => `data:image/jpeg;base64,${bas
 /** One membership's photos. An image tag can't carry the sign-in, so they are fetched as data. */
 function createPhotoStore(client: Client) {
   const { session, confirmed } = client.store.getState();
-  // Inside the membership's own folder, which signing out or being removed wipes.
-  const path = [client.serverUrl, session.user?.id, session.memberId, 'thumbnails'];
-  const kept = folder(storage, path.join('/'));
+  const kept = client.folder('thumbnails');
   const recent = new Map<string, string>();
   let ended = false;
 
@@ -30,7 +26,6 @@ function createPhotoStore(client: Client) {
     ended = true;
     stopWatching();
     stores.delete(client);
-    void Image.clearDiskCache().catch(ignore);
   });
 
   async function download(photoUrl: string, size: PhotoSize) {
