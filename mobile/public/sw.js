@@ -1,7 +1,6 @@
 /* global RELEASE -- `{ id, files }`, written above this line by scripts/export.mjs */
 const PREFIX = 'app-release-';
 const CACHE = PREFIX + RELEASE.id;
-const PAGE_WAIT_MS = 3000;
 const { scope } = self.registration;
 
 self.addEventListener('install', (event) => {
@@ -31,15 +30,10 @@ async function dropOldReleases() {
   await Promise.all(older.slice(0, -1).map((name) => caches.delete(name)));
 }
 
-/** The server's page, so that a new release shows at once, unless the signal is weak or gone. */
+/** Never waits on the network. The browser fetches a new release meanwhile, for the next opening. */
 async function page(request) {
-  const fresh = fetch(request);
-  const tooSlow = new Promise((resolve) => setTimeout(resolve, PAGE_WAIT_MS));
-  const response = await Promise.race([fresh, tooSlow]).catch(() => undefined);
-  if (response && response.status < 500) return response;
-  return (
-    (await caches.match(`${scope}index.html`, { cacheName: CACHE, ignoreVary: true })) ?? fresh
-  );
+  const kept = await caches.match(`${scope}index.html`, { cacheName: CACHE, ignoreVary: true });
+  return kept ?? fetch(request);
 }
 
 async function file(request) {
