@@ -1,3 +1,4 @@
+import { CUT } from '@chapter/domain/chapters/stages';
 import type { TaskClock } from '@chapter/domain/tasks/groups';
 import { memo, useDeferredValue, useState } from 'react';
 import { EventLine } from '@/features/events/EventLine';
@@ -5,8 +6,10 @@ import { MemberRow } from '@/features/members/MemberRow';
 import { PnmRow } from '@/features/pnms/PnmRow';
 import { useTaskClock } from '@/features/tasks/task-clock';
 import { TaskRow } from '@/features/tasks/TaskRow';
+import { Chip } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
 import { joinFacts } from '@/ui/format';
+import { Inline } from '@/ui/Layout';
 import { List } from '@/ui/List';
 import { Page } from '@/ui/Page';
 import { SearchField } from '@/ui/SearchField';
@@ -18,6 +21,9 @@ export function Search() {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   const clock = useTaskClock();
+  const [chosen, setChosen] = useState<string>();
+  const found = useResults(query).filter(({ items }) => items.length > 0);
+  const narrowed = found.filter(({ title }) => title === chosen);
   return (
     <Page
       title="Search"
@@ -32,7 +38,22 @@ export function Search() {
       }
     >
       <List
-        sections={useResults(query)}
+        sections={narrowed.length > 0 ? narrowed : found}
+        header={
+          // Dozens of PNMs would otherwise bury the one event or member that was sought.
+          found.length > 1 && (
+            <Inline wrap>
+              {found.map(({ title, items }) => (
+                <Chip
+                  key={title}
+                  label={`${title} ${items.length}`}
+                  selected={title === chosen}
+                  onPress={() => setChosen(title === chosen ? undefined : title)}
+                />
+              ))}
+            </Inline>
+          )
+        }
         keyOf={keyOf}
         renderItem={(result) => <ResultRow {...result} clock={clock} />}
         empty={
@@ -57,8 +78,11 @@ export function Search() {
 
 const ResultRow = memo(function ResultRow({ kind, row, clock }: Result & { clock: TaskClock }) {
   switch (kind) {
-    case 'pnm':
-      return <PnmRow card pnm={row} subtitle={joinFacts(row.stage, row.major, row.hometown)} />;
+    case 'pnm': {
+      // The row marks a cut PNM itself.
+      const stage = row.stage === CUT ? null : row.stage;
+      return <PnmRow card pnm={row} subtitle={joinFacts(stage, row.major, row.hometown)} />;
+    }
     case 'event':
       return <EventLine event={row} />;
     case 'task':
