@@ -1,3 +1,4 @@
+import { interestsMentioned } from '@chapter/domain/capture/mentions';
 import { EMPTY_NOTE_MESSAGE, noteEdit, saysSomething } from '@chapter/domain/notes/schema';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/Button';
@@ -26,6 +27,13 @@ interface NoteFieldsProps {
 export function NoteFields({ value, onChange, error, placeholder, action }: NoteFieldsProps) {
   const [asked, setAsked] = useState(false);
   const suggesting = asked || value.suggestedInterests.length > 0;
+
+  function suggest() {
+    setAsked(true);
+    const suggestedInterests = interestsMentioned(value.text, { now: Date.now() });
+    if (suggestedInterests.length > 0) onChange({ ...value, suggestedInterests });
+  }
+
   return (
     <>
       <StarsInput value={value.rating} onChange={(rating) => onChange({ ...value, rating })} />
@@ -47,7 +55,7 @@ export function NoteFields({ value, onChange, error, placeholder, action }: Note
       )}
       <Inline wrap justify={suggesting ? 'flex-end' : 'space-between'}>
         {!suggesting && (
-          <Button label="Suggest interests" variant="quiet" small onPress={() => setAsked(true)} />
+          <Button label="Suggest interests" variant="quiet" small onPress={suggest} />
         )}
         {action}
       </Inline>
