@@ -206,3 +206,23 @@ test('a laptop shows the list beside the profile, where a move is logged', async
   await expect(page.getByText('New → Final round')).toBeVisible();
   await expect(button(page, /Ava Stone.*Final round/)).toBeVisible();
 });
+
+test('the list survives getting shorter while a profile covers it', async ({ chapter, open }) => {
+  const others = await Promise.all(
+    ['Lee', 'Park'].map((lastName) => chapter.addPnm({ firstName: 'Sam', lastName })),
+  );
+  await chapter.addPnm();
+  const page = await open(chapter.exec, 'pnms');
+  await page.getByRole('button', { name: /Jamie Rivers/ }).click();
+  await expect(page.getByRole('heading', { name: 'Jamie Rivers' })).toBeVisible();
+  for (const { id } of others) await chapter.admin.delete(`/pnms/${id}`);
+  await chapter.admin.post('/notes', {
+    pnmId: (await chapter.admin.get('/pnms'))[0].id,
+    text: 'Caught up',
+  });
+  await expect(page.getByText('Caught up')).toBeVisible();
+
+  await page.goBack();
+  await expect(page.getByRole('button', { name: /Jamie Rivers/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Sam/ })).toHaveCount(0);
+});

@@ -67,3 +67,15 @@ test('a failure, 60 seconds of silence and no connection each say so, and keep t
   ).toBeVisible();
   expect((await chapter.exec.get(`/pnms/${id}`)).aiRank).toBe(7);
 });
+
+test('a selection in the list is ranked alone', async ({ chapter, open }) => {
+  await chapter.addPnm();
+  await chapter.addPnm({ firstName: 'Sam', lastName: 'Lee' });
+  const page = await open(chapter.exec, 'pnms');
+  await page.getByRole('button', { name: 'List tools' }).click();
+  await page.getByRole('button', { name: /^Select PNMs/ }).click();
+  await page.getByRole('checkbox', { name: /Sam Lee/ }).click();
+  await page.getByRole('button', { name: 'AI sort' }).click();
+  await page.getByRole('button', { name: 'Rank 1 selected PNM' }).click();
+  await expect(page.getByRole('button', { name: /^(\w+ )?\d\. / })).toHaveText([/1\. Sam Lee/]);
+});

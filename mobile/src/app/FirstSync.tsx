@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { useClient, useConnection, useSession } from '@/data/hooks';
+import { useClient, useSession } from '@/data/hooks';
+import { useSignOut } from '@/features/accounts/use-sign-out';
 import { Button } from '@/ui/Button';
 import { ErrorState } from '@/ui/ErrorState';
 import { useFeedback } from '@/ui/feedback';
-import { plural } from '@/ui/format';
 import { Loading } from '@/ui/Loading';
 import { makeStyles } from '@/ui/theme';
 
@@ -12,19 +12,8 @@ export function FirstSync() {
   const styles = useStyles();
   const client = useClient();
   const { phase, error } = useSession();
-  const { pending, notSent } = useConnection();
-  const { attempt, confirm } = useFeedback();
-
-  async function signOut() {
-    const unsent = pending + notSent;
-    const message = `${plural(unsent, 'unsent change')} on this device will be lost.`;
-    if (
-      unsent &&
-      !(await confirm({ title: 'Sign out?', message, action: 'Sign out', danger: true }))
-    )
-      return;
-    await attempt(client.signOut);
-  }
+  const { attempt } = useFeedback();
+  const signOut = useSignOut();
 
   return (
     <View style={styles.page}>

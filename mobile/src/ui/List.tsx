@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FAB_CLEARANCE } from './Fab';
 import { Section } from './Section';
 import { space, type Space } from './theme';
+import { useHeldWhileCovered } from './use-held-while-covered';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 export interface ListSection<Item> {
@@ -61,6 +62,8 @@ export function List<Item>(props: ListProps<Item>) {
     );
   }, [items, sections, keyOf]);
 
+  const shown = useHeldWhileCovered(entries);
+
   // Every cell carries half the gap on each side, so that columns come out equal.
   const cell = { padding: space[gap] / 2 };
   const gutter = {
@@ -73,7 +76,7 @@ export function List<Item>(props: ListProps<Item>) {
   return (
     <FlashList
       ref={ref}
-      data={entries}
+      data={shown}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.kind}
       numColumns={columns}

@@ -6,7 +6,6 @@ import { Fab } from '@/ui/Fab';
 import { List } from '@/ui/List';
 import { Page } from '@/ui/Page';
 import { Text } from '@/ui/Text';
-import { useHeldWhileCovered } from '@/ui/use-held-while-covered';
 import { AddChannelSheet } from './AddChannelSheet';
 import { ChannelRow } from './ChannelRow';
 import { useReadPositions } from './read-marks';
@@ -22,8 +21,9 @@ export function ChannelList() {
   const canAdd = useCan('manageChannels');
   const [adding, setAdding] = useState(false);
   const open = useCallback((id: string) => navigate('Channel', { id }), [navigate]);
-  const { channels, threads } = useHeldWhileCovered(
-    useMemo(() => summarizeChat(stored, messages, me, read), [stored, messages, me, read]),
+  const { channels, threads } = useMemo(
+    () => summarizeChat(stored, messages, me, read),
+    [stored, messages, me, read],
   );
 
   return (

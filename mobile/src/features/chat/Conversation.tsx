@@ -3,6 +3,7 @@ import { mayPost, type Channel, type Message } from '@chapter/domain/chat/schema
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef } from 'react';
 import { useCan, useMe } from '@/data/hooks';
+import { GonePage } from '@/navigation/GonePage';
 import type { ScreenProps } from '@/navigation/screen';
 import { useNavigator } from '@/navigation/use-navigator';
 import { Button } from '@/ui/Button';
@@ -12,7 +13,6 @@ import { List, type ListEntry } from '@/ui/List';
 import { Meta } from '@/ui/Meta';
 import { Page } from '@/ui/Page';
 import { Text } from '@/ui/Text';
-import { useHeldWhileCovered } from '@/ui/use-held-while-covered';
 import { Composer } from './Composer';
 import { DeleteChannelButton } from './DeleteChannelButton';
 import { MessageBubble } from './MessageBubble';
@@ -38,19 +38,15 @@ const idOf = ({ message }: Line) => message.id;
 const drawLine = (line: Line) => <MessageBubble {...line} />;
 
 export function Conversation({ params }: ScreenProps<'Channel'>) {
-  const { backTo } = useNavigator();
   const channel = useChannel(params.id);
   if (channel) return <OpenChannel key={channel.id} channel={channel} />;
   return (
-    <Page title="Chat">
-      <EmptyState
-        icon="chatbubbles-outline"
-        title="This channel isn't available"
-        message="It was deleted, or your role can't see it."
-      >
-        <Button label="See all channels" onPress={() => backTo('Chat')} />
-      </EmptyState>
-    </Page>
+    <GonePage
+      noun="channel"
+      icon="chatbubbles-outline"
+      list="Chat"
+      message="It was deleted, or your role can't see it."
+    />
   );
 }
 
@@ -63,15 +59,13 @@ function OpenChannel({ channel }: { channel: Channel }) {
   const list = useRef<FlashListRef<ListEntry<Line>>>(null);
   useMarkRead(id, messages, useIsShowing());
 
-  const lines = useHeldWhileCovered(
-    useMemo(
-      () =>
-        messages.map((message, index) => ({
-          message,
-          dated: opensExchange(message, messages[index - 1]),
-        })),
-      [messages],
-    ),
+  const lines = useMemo(
+    () =>
+      messages.map((message, index) => ({
+        message,
+        dated: opensExchange(message, messages[index - 1]),
+      })),
+    [messages],
   );
 
   const older = hasOlder && (

@@ -8,7 +8,6 @@ import { List } from '@/ui/List';
 import { Meta } from '@/ui/Meta';
 import { Page } from '@/ui/Page';
 import { Row } from '@/ui/Row';
-import { useHeldWhileCovered } from '@/ui/use-held-while-covered';
 import { KINDS } from './kinds';
 import { useAlerts } from './use-alerts';
 
@@ -16,7 +15,7 @@ const idOf = ({ id }: Alert) => id;
 
 export function AlertList() {
   const { navigate } = useNavigator();
-  const { unseen, seen, markSeen } = useHeldWhileCovered(useAlerts());
+  const { unseen, seen, markSeen } = useAlerts();
 
   function drawAlert(alert: Alert) {
     const { icon, hue, opens } = KINDS[alert.kind];

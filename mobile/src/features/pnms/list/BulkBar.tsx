@@ -1,6 +1,8 @@
 import type { Pnm } from '@chapter/domain/pnms/schema';
 import { useState } from 'react';
+import { useNavigator } from '@/navigation/use-navigator';
 import { BottomBar } from '@/ui/BottomBar';
+import { useRankingSelection } from '../../ranking/use-selection';
 import { StartVoteSheet } from '../../votes/StartVoteSheet';
 import { nameOrCount } from '../describe';
 import { EventPicker, PointPersonPicker, StagePicker } from '../pickers';
@@ -26,14 +28,24 @@ export function BulkBar({ pnms, ...bar }: BulkBarProps) {
   const [sheet, setSheet] = useState<(typeof ACTIONS)[number]['sheet'] | null>(null);
   const onClose = () => setSheet(null);
   const edits = useBulkEdits(pnms);
+  const { navigate } = useNavigator();
+  const [, selectForRanking] = useRankingSelection();
   const who = nameOrCount(pnms);
+
+  function rank() {
+    selectForRanking(pnms.map(({ id }) => id));
+    navigate('Ranking');
+  }
 
   return (
     <>
       <BottomBar
         {...bar}
         count={pnms.length}
-        actions={ACTIONS.map((action) => ({ ...action, onPress: () => setSheet(action.sheet) }))}
+        actions={[
+          ...ACTIONS.map((action) => ({ ...action, onPress: () => setSheet(action.sheet) })),
+          { label: 'AI sort', icon: 'sparkles-outline', onPress: rank },
+        ]}
       />
       {sheet === 'stage' && (
         <StagePicker title={`Move ${who} to`} onPick={edits.moveTo} onClose={onClose} />
