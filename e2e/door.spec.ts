@@ -185,3 +185,21 @@ test('a line that looks like someone known warns, and offers them', async ({ cha
   await checkInOf(page, 'Michael Ross').tap();
   await expect.poll(cameTo(chapter.exec, event)).toMatchObject([{ pnmId: known.id }]);
 });
+
+test('typing faster than a slow phone draws loses no letter and breaks nothing', async ({
+  chapter,
+  open,
+}) => {
+  const names = ['Ava', 'Avery', 'Bea', 'Cleo', 'Dana', 'Eve', 'Faye', 'Gia', 'Hana', 'Ida'];
+  for (const firstName of names) await chapter.addPnm({ firstName });
+  const page = await open(chapter.exec, `events/${(await chapter.addEvent()).id}/door`);
+  await expect(checkInOf(page, 'Ava Rivers')).toBeVisible();
+  const device = await page.context().newCDPSession(page);
+  await device.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+
+  for (const name of names) {
+    await page.keyboard.type(`${name} r`, { delay: 10 });
+    await page.keyboard.press('Enter');
+  }
+  await expect(page.getByText('10 checked in')).toBeVisible();
+});

@@ -4,7 +4,7 @@ import {
   type Endpoint,
   type InputOf,
 } from '@chapter/domain/api/endpoint';
-import { notFound } from '@chapter/domain/api/refusal';
+import { notFound, Refusal } from '@chapter/domain/api/refusal';
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 import { authorize, findCaller, type Caller, type Membership } from '../auth/caller';
 import { inSnapshot } from '../db/open';
@@ -12,6 +12,7 @@ import type { Db } from '../db/tables';
 import { cursorAt } from '../live/delta';
 import type { Services } from '../services';
 import { Reader } from '../store/reader';
+import { findReceipt } from '../store/receipts';
 import { floodGuard } from './flood-guard';
 import type {
   AccountCall,
@@ -89,8 +90,15 @@ export class Api {
   }
 
   write<E extends MemberEndpoint, Result>(endpoint: E, handler: WriteHandler<E, Result>): void {
-    const perform = async (call: SignedCall) =>
-      this.commit(endpoint, handler, call, await this.admit(this.services.db, endpoint, call));
+    const { db } = this.services;
+    const attempt = async (as: E, call: SignedCall) =>
+      this.commit(as, handler, call, await this.admit(db, as, call));
+    const perform = (call: SignedCall) =>
+      attempt(endpoint, call).catch(async (error: unknown) => {
+        // Someone demoted after a write whose reply was lost must still learn that it was made.
+        if (!(await this.isForbiddenRepeat(endpoint, call, error))) throw error;
+        return attempt({ ...endpoint, access: 'view' }, call);
+      });
     this.writes.set(nameOf(endpoint), perform);
     this.route(endpoint, async (call, http) => deliver(http, await perform(call)));
   }
@@ -125,6 +133,17 @@ export class Api {
   /** Runs a write, such as "POST /messages", for a caller on the socket. */
   perform(name: string, call: SignedCall): Promise<Written> {
     return this.writes.get(name)?.(call) ?? Promise.reject(notFound('route'));
+  }
+
+  private async isForbiddenRepeat(
+    endpoint: Endpoint,
+    call: SignedCall,
+    error: unknown,
+  ): Promise<boolean> {
+    if (!(error instanceof Refusal && error.code === 'forbidden')) return false;
+    const { db } = this.services;
+    const key = receiptKey(endpoint, (await findCaller(db, call.sessionId)).userId, call);
+    return key !== undefined && (await findReceipt(db, key)) !== undefined;
   }
 
   private async identify(db: Db, { sessionId }: SignedCall): Promise<Caller> {

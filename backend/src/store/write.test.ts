@@ -73,3 +73,16 @@ test("an id chosen in one chapter cannot touch another's row", async () => {
   expect(await ours.admin.get('/tasks')).toMatchObject([{ title: 'Ours' }]);
   expect((await ours.admin.send('POST', '/tasks', { id, title: 'Again' })).status).toBe(409);
 });
+
+test('after a demotion a repeat still answers, and its clientId opens nothing else', async () => {
+  const { admin, exec } = await server.newChapter();
+  const add = (clientId) =>
+    exec.send('POST', '/pnms', { firstName: 'Sam', lastName: 'Lee', clientId });
+  const { body } = await add('made');
+  await admin.patch(`/members/${exec.id}`, { role: 'active' });
+
+  expect(await add('made')).toMatchObject({ status: 200, body });
+  expect((await add('new')).status).toBe(403);
+  expect((await exec.send('DELETE', `/pnms/${body.id}`, { clientId: 'made' })).status).toBe(409);
+  expect(await admin.get('/pnms')).toHaveLength(1);
+});

@@ -23,7 +23,8 @@ export const instant = (label: string) =>
       offset: true,
       error: `${label} must be a date and time, like 2027-01-06T19:00:00Z`,
     })
-    .transform((value) => new Date(value).toISOString());
+    .transform((value) => new Date(value).toISOString())
+    .refine((stored) => /^\d/.test(stored), `${label} must be within the years 0 to 9999`);
 
 // Control characters, and the invisible direction marks that phones wrap around copied text.
 const INVISIBLE =

@@ -1,6 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { FAB_CLEARANCE } from './Fab';
 import { Section } from './Section';
 import { space, type Space } from './theme';
@@ -42,6 +49,18 @@ const FOLLOW_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold
 // FlashList otherwise holds the first visible row in place, which hides rows added or sorted above it.
 const STAY_PUT = { disabled: true };
 
+/** A browser reports sizes late, and FlashList throws at one for a row that has gone since. */
+function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
+  const shownAt = useRef<number>(null);
+  useLayoutEffect(() => {
+    shownAt.current = index;
+    return () => {
+      shownAt.current = null;
+    };
+  }, [index]);
+  return <View {...props} onLayout={(event) => shownAt.current === index && onLayout?.(event)} />;
+}
+
 /** A virtualised list, for a `Page` with `scroll={false}`. */
 export function List<Item>(props: ListProps<Item>) {
   const { items, sections, keyOf, renderItem, header, footer, empty, bare, fromBottom } = props;
@@ -77,6 +96,7 @@ export function List<Item>(props: ListProps<Item>) {
     <FlashList
       ref={ref}
       data={shown}
+      CellRendererComponent={Cell}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.kind}
       numColumns={columns}

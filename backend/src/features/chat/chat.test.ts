@@ -90,3 +90,10 @@ test("a PNM's thread starts with its first message, and goes with the PNM", asyn
   const cache = await Replica.of(active);
   expect([cache.list('messages'), cache.rows.has(`channels/${id}`)]).toEqual([[], false]);
 });
+
+test("deleting a PNM who was given a channel's id leaves the channel", async () => {
+  const { exec, general, addPnm } = await chapterWithChannels();
+  await exec.post('/messages', { channelId: general, text: 'Hello' });
+  await exec.delete(`/pnms/${(await addPnm({ id: general })).id}`);
+  expect(await exec.get(`/channels/${general}/messages`)).toHaveLength(1);
+});

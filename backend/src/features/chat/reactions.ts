@@ -16,10 +16,17 @@ export const reactions: Reactions = {
       })),
     ),
 
-  pnmsRemoved: (tx, { pnmIds }) => removeChannels(tx, pnmIds),
+  // A caller chooses a new PNM's id, so an id alone doesn't show that a channel is their thread.
+  async pnmsRemoved(tx, { pnmIds }) {
+    await removeChannels(
+      tx,
+      (await tx.list('channels', { pnmId: pnmIds })).map(({ id }) => id),
+    );
+  },
 
   async pnmMerged(tx, { fromId, toId }) {
-    if (!(await tx.find('channels', fromId))) return;
+    const [from, to] = [await tx.find('channels', fromId), await tx.find('channels', toId)];
+    if (!from?.pnmId || to?.pnmId === null) return;
     const woven = (await tx.list('messages', { channelId: [fromId, toId] }, 'position'))
       .sort((a, b) => compareText(a.sentAt, b.sentAt))
       .map((message, index) => ({ ...message, channelId: toId, position: index + 1 }));

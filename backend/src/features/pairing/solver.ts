@@ -3,7 +3,7 @@ import type { Worker } from 'node:worker_threads';
 import { conflict } from '@chapter/domain/api/refusal';
 import type { Problem } from '@chapter/domain/pairing/fit';
 import type { DraftPair } from '@chapter/domain/pairing/schema';
-import { startSolverWorker } from './start-worker';
+import { startWorker } from '../../workers';
 
 export interface Job {
   kind: 'solve' | 'repair';
@@ -45,7 +45,7 @@ export class Solver {
   }
 
   private async send(job: Job): Promise<DraftPair[]> {
-    this.worker ??= startSolverWorker();
+    this.worker ??= startWorker('pairing', 'solver');
     this.worker.postMessage(job);
     const [pairs] = await once(this.worker, 'message', {
       signal: AbortSignal.timeout(TIME_LIMIT_MS),

@@ -37,13 +37,15 @@ export const ranking: Feature = {
 
     api.write(acceptRanking, {
       async apply({ tx, body: { ranks } }) {
+        const ranked = await requirePnms(
+          tx,
+          ranks.map(({ pnmId }) => pnmId),
+        );
         const placings = new Map(
-          (
-            await requirePnms(
-              tx,
-              ranks.map(({ pnmId }) => pnmId),
-            )
-          ).map(({ id }) => [id, ranks.find(({ pnmId }) => pnmId === id)]),
+          ranked.map(({ id, formerIds }) => [
+            id,
+            ranks.find(({ pnmId }) => pnmId === id || formerIds.includes(pnmId)),
+          ]),
         );
         // Ranks from different sorts can't be compared, so those outside this one are cleared.
         await tx.update('pnms', {}, (pnm) => {
