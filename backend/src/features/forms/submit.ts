@@ -10,6 +10,7 @@ import {
 } from '@chapter/domain/forms/schema';
 import { digest } from '../../auth/secrets';
 import type { Services } from '../../services';
+import { findReceipt } from '../../store/receipts';
 import type { Writer } from '../../store/writer';
 import { recordAttendance } from '../attendance/queries';
 import { eventAtDoor, pnmOf, publishedForm } from './queries';
@@ -50,24 +51,26 @@ async function welcome(tx: Writer, form: InterestForm, answers: Answers, eventId
 }
 
 export async function submit(
-  { limits, write }: Services,
+  { db, limits, write }: Services,
   form: InterestForm,
   { sent, address, clientId, eventId }: Submission,
 ): Promise<FormResponse> {
   // Checked first: a whole line shares one address, and one person's typos must not hold it up.
   const answers = checkAnswers(form.fields, sent);
-  await limits.spend({ key: `form response ${address}`, max: 5, minutes: 1 });
+  // The answers are part of the key, or the next person to use a page after Back would be lost.
+  const receipt = clientId
+    ? {
+        owner: `form ${form.id}`,
+        clientId: digest(JSON.stringify([clientId, answers])),
+        operation: 'respond',
+      }
+    : undefined;
+  const isRepeat = receipt && (await findReceipt(db, receipt));
+  if (!isRepeat) await limits.spend({ key: `form response ${address}`, max: 5, minutes: 1 });
 
   const { answer } = await write({
     chapterId: form.chapterId,
-    // The answers are part of the key, or the next person to use a page after Back would be lost.
-    receipt: clientId
-      ? {
-          owner: `form ${form.id}`,
-          clientId: digest(JSON.stringify([clientId, answers])),
-          operation: 'respond',
-        }
-      : undefined,
+    receipt,
     async apply(tx) {
       // It may have been unpublished or deleted while this write waited for its turn.
       await publishedForm(tx.db, 'id', form.id);
