@@ -1,3 +1,4 @@
+import { renewInviteCode } from '@chapter/domain/chapters/endpoints';
 import { removeMember } from '@chapter/domain/members/endpoints';
 import type { Member } from '@chapter/domain/members/schema';
 import { useClient } from '@/data/hooks';
@@ -14,11 +15,14 @@ export function RemoveMember({ member: { id, displayName } }: { member: Member }
     const confirmed = await confirm({
       title: `Remove ${displayName}?`,
       message:
-        'They lose access at once. Their notes and ballots stay. Make a new invite code too if they should not rejoin.',
+        'They lose access at once. Their notes and ballots stay. The invite code is replaced, so that they can’t rejoin with it.',
       action: 'Remove',
       danger: true,
     });
-    const call = () => client.call(removeMember, { params: { id } });
+    const call = async () => {
+      await client.call(renewInviteCode, {});
+      await client.call(removeMember, { params: { id } });
+    };
     if (confirmed && (await attempt(call, `${displayName} was removed`))) goBack();
   }
 
