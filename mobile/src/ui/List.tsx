@@ -45,6 +45,8 @@ interface ListProps<Item> {
   ref?: Ref<FlashListRef<ListEntry<Item>>>;
 }
 
+/** As on phones. The web's default of 500 draws many more rows that nobody sees. */
+const DRAW_DISTANCE = 250;
 const FOLLOW_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 // FlashList otherwise holds the first visible row in place, which hides rows added or sorted above it.
 const STAY_PUT = { disabled: true };
@@ -96,6 +98,7 @@ export function List<Item>(props: ListProps<Item>) {
     <FlashList
       ref={ref}
       data={shown}
+      drawDistance={DRAW_DISTANCE}
       CellRendererComponent={Cell}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.kind}
