@@ -33,7 +33,7 @@ export function Avatar({ name, source, size = 40, square }: AvatarProps) {
         <Image
           source={source}
           recyclingKey={source.uri}
-          alt=""
+          accessibilityLabel=""
           // Nothing wipes the disk cache when someone signs out.
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
