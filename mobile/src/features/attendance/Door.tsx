@@ -12,9 +12,9 @@ import { SearchField } from '@/ui/SearchField';
 import { DoorList } from './DoorList';
 import { DoorTally } from './DoorTally';
 import { LatestArrival } from './LatestArrival';
+import { useAfterTyping } from './use-after-typing';
 import { useDoor } from './use-door';
 import { useGuestList } from './use-guest-list';
-import { useNextFrame } from './use-next-frame';
 import { useWalkIn } from './use-walk-in';
 import { WalkIn } from './WalkIn';
 
@@ -38,7 +38,7 @@ function OpenDoor({ event }: { event: RushEvent }) {
     [guests, typed, alike],
   );
   // The letter appears first and the rows follow, so a slow phone never drops a keystroke.
-  const listed = useNextFrame(found);
+  const listed = useAfterTyping(found);
 
   function checkInOnlyMatch() {
     const [only, another] = found ?? [];
