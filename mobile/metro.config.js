@@ -28,7 +28,7 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
 });
 
 // These are written into the bundle, and Metro's cache would otherwise keep their old values.
-const { EXPO_PUBLIC_API_URL = '', EXPO_PUBLIC_SENTRY_DSN = '' } = process.env;
-config.cacheVersion += EXPO_PUBLIC_API_URL + EXPO_PUBLIC_SENTRY_DSN;
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+config.cacheVersion += process.env.EXPO_PUBLIC_SENTRY_DSN ?? '';
 
 module.exports = config;
