@@ -23,7 +23,7 @@ export const editMember = endpoint({
 export const removeMember = endpoint({
   method: 'DELETE',
   path: '/members/:id',
-  summary: 'Leave the chapter or, as an admin, remove a member',
+  summary: 'Leave the chapter or, as an admin, remove a member and replace the invite code',
   access: 'editOwnProfile',
   answer: removed,
 });

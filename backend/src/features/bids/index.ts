@@ -4,7 +4,7 @@ import { listBidEvents, moveBid, setBidStages } from '@chapter/domain/bids/endpo
 import { countedStagesAfter } from '@chapter/domain/bids/schema';
 import { planStageEdit } from '@chapter/domain/chapters/stages';
 import { theRow } from '../../http/handlers';
-import { changeChapter } from '../chapters';
+import { changeChapter } from '../chapters/queries';
 import type { Feature } from '../feature';
 import { requirePnm } from '../pnms/queries';
 import { renameStages } from '../pnms/stage-names';

@@ -84,6 +84,24 @@ describe('members', () => {
     );
   });
 
+  test('a removal replaces the invite code once, and leaving does not', async () => {
+    const { chapter, admin, exec, active } = await server.newChapter();
+    const currentCode = async () => (await admin.get('/me')).chapter.inviteCode;
+    await exec.delete(`/members/${exec.id}`);
+    expect(await currentCode()).toBe(chapter.inviteCode);
+
+    const remove = () => admin.delete(`/members/${active.id}?clientId=removal`);
+    await remove();
+    const inviteCode = await currentCode();
+    await remove();
+    expect(await currentCode()).toBe(inviteCode);
+    const rejoining = await active.send('POST', '/chapters/join', {
+      inviteCode: chapter.inviteCode,
+    });
+    expect(rejoining.status).toBe(404);
+    expect((await exec.post('/chapters/join', { inviteCode })).id).toBe(exec.id);
+  });
+
   test('a write meant for a former membership lands nowhere', async () => {
     const { active } = await server.newChapter();
     await active.delete(`/members/${active.id}`);

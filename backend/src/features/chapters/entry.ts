@@ -15,6 +15,7 @@ import { getUser } from '../accounts/users';
 import { chapterIdFor, unusedInviteCode } from './invite-codes';
 
 const UNKNOWN_CODE = 'No chapter has that code. Ask your rush chair for the current one';
+const unknownCode = () => new Refusal(404, 'not_found', UNKNOWN_CODE, { inviteCode: UNKNOWN_CODE });
 
 /** The two ways into a chapter: founding it and joining it. */
 export function entryRoutes(api: Api, { db, limits, write }: Services): void {
@@ -22,19 +23,20 @@ export function entryRoutes(api: Api, { db, limits, write }: Services): void {
     endpoint: E,
     { caller, request, reply }: AccountCall<E>,
     chapterId: string,
+    /** Only a founder enters as an admin. */
     role: Role,
-    found?: (tx: Writer) => Promise<void>,
+    prepare: (tx: Writer) => Promise<void>,
   ) {
     const { userId, membership } = caller;
     // A member gets as far as their own chapter's receipts, in case this is a repeat.
     const { answer, head } = await write({
       chapterId: membership?.head.chapterId ?? chapterId,
-      newChapter: found && !membership,
+      newChapter: role === 'admin' && !membership,
       receipt: receiptKey(endpoint, userId, request),
       async apply(tx) {
         if (membership)
           throw conflict('already_member', 'Leave your chapter before entering another');
-        await found?.(tx);
+        await prepare(tx);
         const { displayName } = await getUser(tx.db, userId);
         // Someone who comes back is the same member, or leaving would buy a second ballot.
         const id = (await tx.list('members', { userId }))[0]?.id ?? randomUUID();
@@ -91,9 +93,13 @@ export function entryRoutes(api: Api, { db, limits, write }: Services): void {
     ];
     const chapterId = await limits.onFailure(guesses, async () => {
       const id = await chapterIdFor(db, call.body.inviteCode);
-      if (!id) throw new Refusal(404, 'not_found', UNKNOWN_CODE, { inviteCode: UNKNOWN_CODE });
+      if (!id) throw unknownCode();
       return id;
     });
-    return (await enter(joinChapter, call, chapterId, 'active')).member;
+    const { member } = await enter(joinChapter, call, chapterId, 'active', async (tx) => {
+      // A removal may have replaced the code while this write waited for its turn.
+      if ((await tx.chapter()).inviteCode !== call.body.inviteCode) throw unknownCode();
+    });
+    return member;
   });
 }

@@ -4,25 +4,11 @@ import {
   renewInviteCode,
   setPnmStages,
 } from '@chapter/domain/chapters/endpoints';
-import type { Chapter } from '@chapter/domain/chapters/schema';
 import { planPnmStageEdit } from '@chapter/domain/chapters/stages';
 import { theId, theRow } from '../../http/handlers';
-import type { Writer } from '../../store/writer';
 import type { Feature } from '../feature';
 import { entryRoutes } from './entry';
-import { unusedInviteCode } from './invite-codes';
-
-export async function changeChapter(tx: Writer, fields: Partial<Chapter>): Promise<string> {
-  await tx.update('chapters', {}, (chapter) => ({ ...chapter, ...fields }));
-  return tx.chapterId;
-}
-
-/** Every row of a chapter but its receipts hangs on its head. */
-export async function removeChapter(tx: Writer): Promise<string> {
-  await tx.db.deleteFrom('receipts').where('chapterId', '=', tx.chapterId).execute();
-  await tx.db.deleteFrom('heads').where('chapterId', '=', tx.chapterId).execute();
-  return tx.chapterId;
-}
+import { changeChapter, removeChapter, replaceInviteCode } from './queries';
 
 export const chapters: Feature = {
   routes(api, services) {
@@ -31,10 +17,7 @@ export const chapters: Feature = {
 
     api.write(editChapter, { apply: ({ tx, body }) => changeChapter(tx, body), answer });
 
-    api.write(renewInviteCode, {
-      apply: async ({ tx }) => changeChapter(tx, { inviteCode: await unusedInviteCode(tx.db) }),
-      answer,
-    });
+    api.write(renewInviteCode, { apply: ({ tx }) => replaceInviteCode(tx), answer });
 
     api.write(setPnmStages, {
       async apply({ tx, body: { stages } }) {

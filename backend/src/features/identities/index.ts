@@ -1,7 +1,7 @@
 import { deleteAccount } from '@chapter/domain/identities/endpoints';
 import { isCurrent } from '@chapter/domain/members/schema';
 import type { Writer } from '../../store/writer';
-import { removeChapter } from '../chapters';
+import { removeChapter } from '../chapters/queries';
 import type { Feature } from '../feature';
 import { currentMembers, endMembership } from '../members/queries';
 import { confirmPassword, passwordRoutes } from './passwords';

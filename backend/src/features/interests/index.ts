@@ -5,7 +5,7 @@ import { addMerge, removeMerge } from '@chapter/domain/interests/merges';
 import { applyMerges, interestKey } from '@chapter/domain/interests/reader';
 import { saysSomething } from '@chapter/domain/notes/schema';
 import { theRow } from '../../http/handlers';
-import { changeChapter } from '../chapters';
+import { changeChapter } from '../chapters/queries';
 import type { Feature } from '../feature';
 import { applyPnmEdits, requirePnm } from '../pnms/queries';
 

@@ -5,6 +5,7 @@ import { can, type Actor } from '@chapter/domain/members/roles';
 import type { Member } from '@chapter/domain/members/schema';
 import { theId, theRow } from '../../http/handlers';
 import type { Reader } from '../../store/reader';
+import { replaceInviteCode } from '../chapters/queries';
 import type { Feature } from '../feature';
 import { currentMembers, endMembership, getMember, keepAnAdmin } from './queries';
 
@@ -46,6 +47,8 @@ export const members: Feature = {
     api.write(removeMember, {
       async apply({ tx, actor, params }) {
         await endMembership(tx, await selfOrManaged(tx, actor, params.id));
+        // Every member knows the code, so without this a removed one could walk back in.
+        if (params.id !== actor.id) await replaceInviteCode(tx);
         return params.id;
       },
       answer: theId,

@@ -1,4 +1,3 @@
-import { renewInviteCode } from '@chapter/domain/chapters/endpoints';
 import { removeMember } from '@chapter/domain/members/endpoints';
 import type { Member } from '@chapter/domain/members/schema';
 import { useClient } from '@/data/hooks';
@@ -19,10 +18,7 @@ export function RemoveMember({ member: { id, displayName } }: { member: Member }
       action: 'Remove',
       danger: true,
     });
-    const call = async () => {
-      await client.call(renewInviteCode, {});
-      await client.call(removeMember, { params: { id } });
-    };
+    const call = () => client.call(removeMember, { params: { id } });
     if (confirmed && (await attempt(call, `${displayName} was removed`))) goBack();
   }
 
