@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { readLine } from '../capture/line';
-import { findAtDoor, guestList, inNameOrder, withoutNote } from './door';
+import { findAtDoor, guestList, inNameOrder, onlyMatch, withoutNote } from './door';
 import { walkInProfile } from './walk-in';
 
 const at = (time) => `2027-01-06T${time}:00.000Z`;
@@ -32,6 +32,14 @@ test('among namesakes the expected one is first and the cut one last', () => {
 
 test('someone who is both found and alike is listed once', () => {
   expect(ids(findAtDoor(guests, 'emile', pnms.slice(0, 2)))).toEqual(['late', 'cut']);
+});
+
+test('a mistyped name is offered, but only a match is checked in without a tap', () => {
+  expect(ids(findAtDoor(guests, 'emlie', []))).toEqual(['late']);
+  expect(onlyMatch(guests, 'emlie', [])).toBeNull();
+  expect(onlyMatch(guests, 'emile', [])?.id).toBe('late');
+  expect(onlyMatch(guests, 'emile', pnms.slice(0, 2))).toBeNull();
+  expect(onlyMatch(guests, 'sam', [])).toBeNull();
 });
 
 test('only a note written since the start or an early arrival counts', () => {

@@ -5,7 +5,7 @@ import { perRow } from '../duplicates/keys';
 import type { RushEvent } from '../events/schema';
 import type { Note } from '../notes/schema';
 import { fullName, type Pnm } from '../pnms/schema';
-import { searchPnms } from '../search/pnms';
+import { matchingPnms, searchPnms } from '../search/pnms';
 import type { Attendance } from './schema';
 
 const nameKey = perRow((pnm: Pnm) => fold(fullName(pnm)));
@@ -57,6 +57,12 @@ export function guestList(
 /** What the search finds, then the likely duplicates that a whole typed line would hide from it. */
 export const findAtDoor = (guests: GuestList, typed: string, alike: readonly Pnm[]): Pnm[] =>
   uniqueBy([...searchPnms(guests.searchable, typed), ...alike], ({ id }) => id);
+
+/** Whom the Enter key may check in. Someone who is merely close or alike deserves a look first. */
+export function onlyMatch(guests: GuestList, typed: string, alike: readonly Pnm[]): Pnm | null {
+  const [only, another] = typed.trim() ? matchingPnms(guests.searchable, typed) : [];
+  return only && !another && alike.every(({ id }) => id === only.id) ? only : null;
+}
 
 /** Those who came and about whom nothing was written since the start, or their early arrival. */
 export function withoutNote(event: RushEvent, guests: GuestList, notes: readonly Note[]): Pnm[] {

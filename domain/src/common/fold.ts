@@ -8,8 +8,12 @@ const UNACCENTED: Record<string, string> = {
   ı: 'i',
 };
 
+/** Most names and words have nothing to fold but their case. */
+export const PLAIN_WORDS = /^[a-z\d]+(?: [a-z\d]+){0,9}$/i;
+
 /** The form in which typed text is compared: no case, accents, apostrophes or extra spaces. */
 export function fold(value: string): string {
+  if (PLAIN_WORDS.test(value)) return value.toLowerCase();
   return value
     .normalize('NFKD')
     .toLowerCase()

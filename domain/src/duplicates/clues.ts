@@ -1,9 +1,10 @@
 import { isParticle, isSuffix } from '../capture/names';
 import { foldName, keysOf, perRow, type Person } from './keys';
 import { givenNamesFor } from './nicknames';
+import { soundOf } from './sound';
 
 export const EXACT_REASONS = ['name', 'phone', 'email', 'number'] as const;
-export type NearReason = 'nickname' | 'spelling' | 'swapped' | 'initial' | 'surname';
+export type NearReason = 'nickname' | 'spelling' | 'swapped' | 'initial' | 'surname' | 'sound';
 export type DuplicateReason = (typeof EXACT_REASONS)[number] | NearReason;
 
 /** A person is filed under `filed`, and finds the people who are filed under `sought`. */
@@ -60,6 +61,19 @@ function surnameClues(first: string, lastWords: string[]): Clue[] {
     }));
 }
 
+/** Mary Kate Stone may go by Kate, and J Miller may be Jake or Jordan. */
+function firstNameClues(firstWords: string[], last: string): Clue[] {
+  const [first = '', second = ''] = firstWords;
+  const [own, other] = first.length === 1 ? ['letter', 'word'] : ['word', 'letter'];
+  const key = `${first[0]}/${last}`;
+  const initial: Clue = { reason: 'initial', filed: `${own}:${key}`, sought: `${other}:${key}` };
+  const seconds = second.length > 1 ? givenNamesFor(second) : [];
+  return [
+    ...(last.length > 1 ? [initial] : []),
+    ...seconds.map((given) => mutual('nickname', `${given}/${last}`)),
+  ];
+}
+
 function nearClues(person: Person): Clue[] {
   const firstWords = foldName(person.firstName).split(' ');
   const first = firstWords.join('');
@@ -71,11 +85,15 @@ function nearClues(person: Person): Clue[] {
 
   const [own, other] = last.length === 1 ? ['initial', 'whole'] : ['whole', 'initial'];
   const givenNames = givenNamesFor(firstWords[0] ?? first);
+  const lastSound = soundOf(last);
+  const firstSounds = new Set([first, ...givenNames].map(soundOf));
   return [
     { reason: 'swapped', filed: `swapped:${first}/${last}`, sought: `swapped:${last}/${first}` },
     ...spellingClues(first, last),
     ...givenNames.map((given) => mutual('nickname', `${given}/${last}`)),
+    ...[...firstSounds].map((sound) => mutual('sound', `${sound}/${lastSound}`)),
     ...surnameClues(first, lastWords),
+    ...firstNameClues(firstWords, last),
     ...givenNames.map((given): Clue => ({
       reason: 'initial',
       filed: `${own}:${given}/${last[0]}`,

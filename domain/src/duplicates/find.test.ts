@@ -78,6 +78,11 @@ describe('a near miss', () => {
     ['Ana|García López', 'Ana|Lopez', 'surname'],
     ['Wei|Zhang', 'Zhang|Wei', 'swapped'],
     ['Jacob|Smith', 'Jake|S.', 'initial'],
+    ['Jacob|Smith', 'J.|Smith', 'initial'],
+    ['Mary Kate|Stone', 'Katie|Stone', 'nickname'],
+    ['Hailey|Ross', 'Haleigh|Ross', 'sound'],
+    ['Michael|Torres', 'Mike|Tores', 'sound'],
+    ['Kris|Phillips', 'Kriss|Filips', 'sound'],
   ])('is found between %s and %s', (a, b, reason) => {
     expect(likeness(person(a), person(b))).toEqual([['maybe', reason]]);
     expect(likeness(person(b), person(a))).toEqual([['maybe', reason]]);
@@ -86,6 +91,8 @@ describe('a near miss', () => {
   it.each([
     ['Samuel|Lee', 'Samantha|Lee'],
     ['Jake|S', 'Jake|T'],
+    ['J|S', 'Jake|S'],
+    ['John|Ross', 'Jane|Ross'],
     ['Jake|Smith', 'Jake|Stone'],
     ['Ava|Li', 'Ava|Lu'],
     ['Mike|Chen', 'Michael|Stone'],

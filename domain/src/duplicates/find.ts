@@ -84,7 +84,8 @@ const WORDING: Record<DuplicateReason, string> = {
   spelling: 'Nearly the same spelling',
   swapped: 'First and last name swapped',
   surname: 'Same first name and part of the last name',
-  initial: 'Same first name and last initial',
+  initial: 'One name is the same and the other has its initial',
+  sound: 'Sounds the same',
 };
 
 /** Why two profiles look alike, such as "Same name and phone". */

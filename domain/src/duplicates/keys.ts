@@ -1,5 +1,5 @@
 import { tidyLine } from '../common/fields';
-import { fold } from '../common/fold';
+import { fold, PLAIN_WORDS } from '../common/fold';
 
 type Typed = string | null | undefined;
 
@@ -16,12 +16,15 @@ export interface Person {
 const SHORTEST_PHONE = 7;
 
 /** A name as it is compared: "O’Dell-Ruiz, Jr." is "odell ruiz jr". */
-export const foldName = (name: Typed): string =>
-  fold(
-    tidyLine(name ?? '')
+export function foldName(name: Typed): string {
+  if (!name) return '';
+  if (PLAIN_WORDS.test(name)) return name.toLowerCase();
+  return fold(
+    tidyLine(name)
       .replace(/[.´]/g, '')
       .replace(/[-‐‑–,]/g, ' '),
   );
+}
 
 /** The whole name, wherever it was split. Null until both parts are there. */
 export function nameKey({ firstName, lastName }: Person): string | null {

@@ -1,28 +1,17 @@
 import { tidyLine } from '../common/fields';
-import { keysOf, numberKey, perRow, type Person } from '../duplicates/keys';
+import { uniqueBy } from '../common/lists';
+import { keysOf, numberKey, type Person } from '../duplicates/keys';
 import { givenNamesFor } from '../duplicates/nicknames';
-import { bestFirst, MAX_QUERY, wordsOf } from './words';
+import { closeNames } from './close-names';
+import { nameWords, searchKeys, type SearchKeys } from './keys';
+import { bestFirst, MAX_QUERY } from './words';
 
 const SCORE = { number: 100, wholeWord: 12, prefix: 10, opensName: 3, loose: 1 };
 const SHORTEST_PHONE_PART = 3;
+const NUMBER_LABEL = /\b(?:pnm|no\.|number) ?#? ?(?=\d)/i;
 
-const nameWords = (name: string) => wordsOf(name.replace(/\./g, ''));
-
-const searchKeys = perRow((person: Person) => {
-  const name = `${person.firstName ?? ''} ${person.lastName ?? ''}`;
-  const words = nameWords(name);
-  const pieces = nameWords(name.replace(/['‘’ʼ]/g, ' '));
-  return {
-    ...keysOf(person),
-    words,
-    givenNames: givenNamesFor(words[0] ?? ''),
-    /** The name from each word on, without spaces, so "vandenberg" and "dell" find someone. */
-    tails: pieces.map((_, at) => pieces.slice(at).join('')),
-  };
-});
-type SearchKeys = ReturnType<typeof searchKeys>;
-
-function digitsScore({ number, phone }: SearchKeys, digits: string, typedNumber: string | null) {
+function digitsScore({ person }: SearchKeys, digits: string, typedNumber: string | null) {
+  const { number, phone } = keysOf(person);
   if (number !== null && number === typedNumber) return SCORE.number;
   if (phone && digits.length >= SHORTEST_PHONE_PART) {
     if (phone.endsWith(digits)) return SCORE.wholeWord;
@@ -71,9 +60,11 @@ function wordScorer(query: string): (keys: SearchKeys) => number {
     squashed !== '' && tails.some((tail) => tail.startsWith(squashed));
   /** "vandenberg anna": the last name leads, with or without its spaces. */
   const [last = '', first = ''] = typed;
-  const runsTogetherTurned = ({ tails: [whole = '', ...later] }: SearchKeys) =>
+  const runsTogetherTurned = ({ tails }: SearchKeys) =>
     typed.length === 2 &&
-    later.some((tail) => tail.startsWith(last) && whole.slice(0, -tail.length).startsWith(first));
+    tails.some(
+      (tail) => tail.startsWith(last) && tails[0]?.slice(0, -tail.length).startsWith(first),
+    );
 
   return (keys) =>
     byWords(keys) || (runsTogether(keys) || runsTogetherTurned(keys) ? SCORE.loose : 0);
@@ -82,26 +73,45 @@ function wordScorer(query: string): (keys: SearchKeys) => number {
 function scorerFor(query: string): (keys: SearchKeys) => number {
   if (query.includes('@')) {
     const typed = query.toLowerCase();
-    return ({ email }) => (email === typed ? SCORE.wholeWord : Number(!!email?.includes(typed)));
+    return ({ person }) => {
+      const { email } = keysOf(person);
+      return email === typed ? SCORE.wholeWord : Number(!!email?.includes(typed));
+    };
   }
   const typedNumber = numberKey(query);
-  const byNumber = ({ number }: SearchKeys) =>
-    number === typedNumber ? SCORE.number : Number(!!number?.startsWith(typedNumber ?? ''));
-  if (/^#\s?\S*$/.test(query)) return (keys) => (keys.number === null ? 0 : byNumber(keys));
+  if (/^#\s?\S*$/.test(query)) {
+    return ({ person }) => {
+      const { number } = keysOf(person);
+      if (number === null) return 0;
+      return number === typedNumber ? SCORE.number : Number(number.startsWith(typedNumber ?? ''));
+    };
+  }
 
   const byWords = wordScorer(query);
+  if (!/\d/.test(query)) return byWords;
   const digits = /\p{L}/u.test(query) ? '' : query.replace(/\D/g, '');
   if (digits) return (keys) => digitsScore(keys, digits, typedNumber) || byWords(keys);
-  return (keys) => (keys.number && keys.number === typedNumber ? SCORE.number : byWords(keys));
+  return (keys) => (keysOf(keys.person).number === typedNumber ? SCORE.number : byWords(keys));
 }
+
+const tidyQuery = (query: string) => tidyLine(query.slice(0, MAX_QUERY)).replace(NUMBER_LABEL, '#');
 
 /**
  * Finds PNMs by the starts of their names in any order, a nickname, PNM number, part of a phone
  * number or email. The best match is first; ties, and everyone for a blank query, keep their order.
  */
-export function searchPnms<Row extends Person>(pnms: readonly Row[], query: string): Row[] {
-  const typed = tidyLine(query.slice(0, MAX_QUERY));
+export function matchingPnms<Row extends Person>(pnms: readonly Row[], query: string): Row[] {
+  const typed = tidyQuery(query);
   if (!typed) return [...pnms];
   const scoreOf = scorerFor(typed);
   return bestFirst(pnms, (pnm) => scoreOf(searchKeys(pnm)));
+}
+
+/** Those who match. If nobody does, the closest names and any email that opens that way. */
+export function searchPnms<Row extends Person>(pnms: readonly Row[], query: string): Row[] {
+  const matching = matchingPnms(pnms, query);
+  if (matching.length > 0) return matching;
+  const typed = tidyQuery(query).toLowerCase();
+  const byEmail = pnms.filter(({ email }) => email?.startsWith(typed));
+  return uniqueBy([...closeNames(pnms, typed), ...byEmail], (pnm) => pnm);
 }

@@ -41,10 +41,36 @@ describe('searchPnms', () => {
     ['a-15', ['berg']],
     ['sam #21', ['sam2']],
     ['AVA@ex', ['ava']],
+    ['pnm 112', ['mary', 'avalon']],
     ['sam s', []],
     ['.*', []],
     ['constructor', []],
   ])('finds %j', (query, expected) => expect(ids(searchPnms(pnms, query))).toEqual(expected));
+
+  it.each([
+    ['Micheal', ['mike']],
+    ['micheal m', ['mike']],
+    ['mike mcalister', ['mike']],
+    ['mcallsiter', ['mike']],
+    ['stnoe ava', ['ava', 'avalon']],
+    ['avlon', ['avalon']],
+    ['mary cate', ['mary']],
+    ['ava lynn stone', ['ava', 'avalon']],
+    ['ava jones', []],
+    ['pam', []],
+    ['xavier', []],
+    ['#113', []],
+  ])('offers the names close to %j', (query, expected) =>
+    expect(ids(searchPnms(pnms, query))).toEqual(expected),
+  );
+
+  it('offers no close name beside a match, and only a few otherwise', () => {
+    const crowd = Array.from({ length: 50 }, () => ({ firstName: 'Jamie', lastName: 'Rivers' }));
+    const jaime = { firstName: 'Jaime', lastName: 'Cole', email: 'jc22@example.edu' };
+    expect(searchPnms([...crowd, jaime], 'jaime')).toEqual([jaime]);
+    expect(searchPnms([...crowd, jaime], 'jc22')).toEqual([jaime]);
+    expect(searchPnms(crowd, 'jamei')).toHaveLength(5);
+  });
 
   it('lists everyone for a blank query', () => expect(searchPnms(pnms, ' ')).toEqual(pnms));
 });

@@ -1,14 +1,16 @@
 import { tidyLine } from '../common/fields';
-import { fold } from '../common/fold';
+import { fold, PLAIN_WORDS } from '../common/fold';
 
 /** Nobody types more into a search box, and a stray paste should not stall it. */
 export const MAX_QUERY = 200;
 
 /** The folded words of a text, without the punctuation between them. */
-export const wordsOf = (text: string): string[] =>
-  fold(tidyLine(text))
+export function wordsOf(text: string): string[] {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase().split(' ');
+  return fold(tidyLine(text))
     .split(/[^\p{L}\p{M}\p{N}]+/u)
     .filter(Boolean);
+}
 
 /** Orders by a score, highest first, drops those that score 0 and keeps the order of ties. */
 export function bestFirst<Item>(items: readonly Item[], scoreOf: (item: Item) => number): Item[] {

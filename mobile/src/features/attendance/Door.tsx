@@ -1,4 +1,4 @@
-import { findAtDoor } from '@chapter/domain/attendance/door';
+import { findAtDoor, onlyMatch } from '@chapter/domain/attendance/door';
 import type { RushEvent } from '@chapter/domain/events/schema';
 import { useCallback, useMemo, useRef } from 'react';
 import type { TextInput } from 'react-native';
@@ -41,10 +41,8 @@ function OpenDoor({ event }: { event: RushEvent }) {
   const listed = useAfterTyping(found);
 
   function checkInOnlyMatch() {
-    const [only, another] = found ?? [];
-    // Someone who is merely alike deserves a look before being let in under that name.
-    const isGuess = findAtDoor(guests, typed, []).length === 0;
-    if (only && !another && !isGuess) void door.checkIn(only, guests.checkIns.has(only.id));
+    const only = onlyMatch(guests, typed, alike);
+    if (only) void door.checkIn(only, guests.checkIns.has(only.id));
   }
 
   const latest = door.latest && guests.checkIns.get(door.latest.pnmId);
