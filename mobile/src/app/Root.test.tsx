@@ -35,7 +35,15 @@ jest.mock('@/navigation/registry', () => {
   registry.set('Import', { ...SHARED_ROUTES.Import, permission: 'managePnms', load });
   return { registry };
 });
-jest.mock('expo-linking', () => ({ createURL: () => 'chapterrecruitment://' }));
+// The phone keeps the latest link until it is cleared.
+let mockLink: string | null = null;
+let mockListener: (event: { url: string }) => void;
+jest.mock('expo-linking', () => ({
+  createURL: () => 'chapterrecruitment://',
+  getLinkingURL: () => mockLink,
+  clearInitialURL: () => (mockLink = null),
+  addEventListener: (_type, listener) => ((mockListener = listener), { remove() {} }),
+}));
 jest.mock('@/features/chat/ChatButton', () => ({ ChatButton: () => null }));
 jest.mock('@/features/notifications/NotificationHost', () => ({ NotificationHost: () => null }));
 
@@ -72,6 +80,19 @@ test('a held link opens once its phase is reached, and signing out leaves it', a
   expect(await screen.findByText('Votes page')).toBeOnTheScreen();
   await settle(client.signOut);
   expect(screen.getByText('SignIn page')).toBeOnTheScreen();
+});
+
+test('the launch link and a later one each open their screen once', async () => {
+  mockLink = 'chapterrecruitment://votes';
+  await start();
+  expect(screen.getByText('Votes page')).toBeOnTheScreen();
+  expect(mockLink).toBeNull();
+
+  await settle(() => mockListener({ url: (mockLink = 'chapterrecruitment://pnms/p1') }));
+  expect(screen.getByText('Pnm page')).toBeOnTheScreen();
+  screen.unmount();
+  await start();
+  expect(screen.getByText('Home page')).toBeOnTheScreen();
 });
 
 test('a screen needs its permission', async () => {

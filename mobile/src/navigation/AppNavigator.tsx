@@ -7,7 +7,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ComponentType } from 'react';
-import { basePath, linkPrefixes } from '@/device/app-address';
+import { basePath, linkSource } from '@/device/app-address';
 import { useColors, type Colors } from '@/ui/theme';
 import { heldLink, holdLink } from './held-link';
 import { createLinks, FIRST_SCREEN, TABS_ROUTE } from './links';
@@ -21,7 +21,7 @@ const links = createLinks(registry, basePath);
 
 function linkingFor(phase: Phase): LinkingOptions<ParamListBase> {
   return {
-    prefixes: linkPrefixes(),
+    ...linkSource(),
     getStateFromPath(address) {
       const place = links.placeAt(address);
       if (links.isAhead(phase, place)) holdLink(place);
