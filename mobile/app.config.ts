@@ -31,10 +31,9 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      NSAppTransportSecurity: {
-        NSAllowsArbitraryLoads: allowPlainHttp,
-        NSAllowsLocalNetworking: allowPlainHttp,
-      },
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: allowPlainHttp },
+      // iOS asks before the first call to a server on the same network, over HTTPS too.
+      NSLocalNetworkUsageDescription: "Reach your chapter's server on this network.",
     },
   },
   android: {
@@ -47,7 +46,10 @@ const config: ExpoConfig = {
       backgroundColor: NAVY,
     },
     permissions: ['android.permission.CAMERA'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+    ],
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },
   experiments: { baseUrl: '/app' },
