@@ -33,7 +33,12 @@ export function Page(props: PageProps) {
   const column = !fullWidth && styles.column;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    // The keyboard covers the home bar, so the room left for that is given back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-paddingBottom}
+      style={styles.page}
+    >
       <PageHeader {...header} />
       {inDetailPane ? null : banner}
       {toolbar ? <View style={[column, styles.toolbar]}>{toolbar}</View> : null}

@@ -1,7 +1,8 @@
 import { useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardTop } from '@/device/keyboard';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -37,51 +38,50 @@ function Panel(props: Omit<SheetProps, 'visible'>) {
   const { title, onClose, actions, scroll = true, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardTop = useKeyboardTop();
   const centered = useIsWide() || props.centered;
   const dialog = useRef<View>(null);
   useDialogFocus(dialog, onClose);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-      <View style={styles.fill}>
-        <Modal
-          visible
-          onDismiss={onClose}
-          overlayAccessibilityLabel="Dismiss"
-          style={centered ? styles.middle : styles.bottom}
-          contentContainerStyle={[styles.frame, centered && styles.narrow, !scroll && styles.tall]}
+    <View style={[StyleSheet.absoluteFill, { maxHeight: keyboardTop }]}>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel="Dismiss"
+        style={centered ? styles.middle : styles.bottom}
+        contentContainerStyle={[styles.frame, centered && styles.narrow, !scroll && styles.tall]}
+      >
+        <View
+          ref={dialog}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          tabIndex={-1}
+          style={[
+            styles.panel,
+            centered ? styles.rounded : { paddingBottom: keyboardTop ? 0 : insets.bottom },
+            !scroll && styles.fill,
+          ]}
         >
-          <View
-            ref={dialog}
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            tabIndex={-1}
-            style={[
-              styles.panel,
-              centered ? styles.rounded : { paddingBottom: insets.bottom },
-              !scroll && styles.fill,
-            ]}
-          >
-            <View style={styles.header}>
-              <TitleBar height={18} />
-              <Text variant="heading" role="heading" style={styles.fill}>
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </View>
-            {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={styles.fill}>{children}</View>
-            )}
-            {actions ? <View style={styles.actions}>{actions}</View> : null}
+          <View style={styles.header}>
+            <TitleBar height={18} />
+            <Text variant="heading" role="heading" style={styles.fill}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-        </Modal>
-      </View>
-    </KeyboardAvoidingView>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {actions ? <View style={styles.actions}>{actions}</View> : null}
+        </View>
+      </Modal>
+    </View>
   );
 }
 

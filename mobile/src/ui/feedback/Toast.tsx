@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useKeyboardTop } from '@/device/keyboard';
 import { radius, size, themes } from '../theme';
 
 export interface ToastMessage {
@@ -28,29 +29,28 @@ export function Toast({
 }: ToastMessage & { onDismiss: () => void }) {
   // iOS has no live regions.
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  const keyboardTop = useKeyboardTop();
   const label = undo ? 'Undo' : isError && 'OK';
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
-      <View style={styles.layer}>
-        <Snackbar
-          visible
-          role={isError ? 'alert' : 'status'}
-          duration={label ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
-          action={label ? { label, onPress: undo, contentStyle: styles.action } : undefined}
-          onDismiss={onDismiss}
-          theme={isError ? errorTheme : undefined}
-          wrapperStyle={styles.position}
-          style={styles.bar}
-        >
-          {text}
-        </Snackbar>
-      </View>
-    </KeyboardAvoidingView>
+    <View style={[StyleSheet.absoluteFill, styles.layer, { maxHeight: keyboardTop }]}>
+      <Snackbar
+        visible
+        role={isError ? 'alert' : 'status'}
+        duration={label ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
+        action={label ? { label, onPress: undo, contentStyle: styles.action } : undefined}
+        onDismiss={onDismiss}
+        theme={isError ? errorTheme : undefined}
+        wrapperStyle={styles.position}
+        style={styles.bar}
+      >
+        {text}
+      </Snackbar>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, pointerEvents: 'box-none' },
+  layer: { pointerEvents: 'box-none' },
   position: { bottom: BOTTOM_CLEARANCE, maxWidth: 480, alignSelf: 'center' },
   bar: { borderRadius: radius.md },
   action: { minHeight: size.target },
