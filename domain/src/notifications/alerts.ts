@@ -1,3 +1,4 @@
+import { plural } from '../common/counts';
 import { channelTitle, isNewsTo, isUnread } from '../chat/conversation';
 import type { ChatReader, ReadPositions } from '../chat/conversation';
 import { threadOf, type Message } from '../chat/schema';
@@ -29,8 +30,6 @@ export type AlertSources = { [Name in Needed]: ReadonlyMap<string, Rows[Name]> }
   read: ReadPositions;
 };
 
-const countPnms = (count: number) => `${count} ${count === 1 ? 'PNM' : 'PNMs'}`;
-
 const taskAlerts = ({ tasks, me }: AlertSources): Alert[] =>
   [...tasks.values()]
     .filter((task) => isOpenFor(task, me.id) && task.createdBy !== me.id)
@@ -53,7 +52,7 @@ const voteAlerts = ({ votes, pnms, me }: AlertSources): Alert[] =>
         kind: 'vote',
         subjectId: id,
         title: 'A vote is open',
-        body: `Whether to ${purpose} ${only ? fullName(only) : countPnms(pnmIds.length)}`,
+        body: `Whether to ${purpose} ${only ? fullName(only) : plural(pnmIds.length, 'PNM')}`,
         at: openedAt,
       };
     });
@@ -69,7 +68,8 @@ const pairingAlerts = ({ pairingPlans, events, me }: AlertSources): Alert[] =>
       kind: 'pairing',
       subjectId: eventId,
       title: `Pairings for ${event.title}`,
-      body: mine.size > 0 ? `You have ${countPnms(mine.size)}` : "You aren't paired with anyone",
+      body:
+        mine.size > 0 ? `You have ${plural(mine.size, 'PNM')}` : "You aren't paired with anyone",
       at: publishedAt,
     };
   });

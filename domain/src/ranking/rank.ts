@@ -1,3 +1,4 @@
+import { plural } from '../common/counts';
 import { compareText } from '../common/lists';
 import type { Candidate, RankerInput } from './candidates';
 import { fairRatings, mean } from './fair-ratings';
@@ -27,11 +28,10 @@ function scalesFor({ ratings, eventsHeld }: RankerInput): Record<Criterion, Scal
     rating: {
       leastSpread: 0.25,
       measure({ id }) {
-        const { stars, raters } = fair.get(id) ?? {};
+        const { stars, raters = 0 } = fair.get(id) ?? {};
         return known(
           stars,
-          (value) =>
-            `adjusted rating ${value.toFixed(1)} from ${raters} ${raters === 1 ? 'member' : 'members'}`,
+          (value) => `adjusted rating ${value.toFixed(1)} from ${plural(raters, 'member')}`,
           'not rated yet',
         );
       },
@@ -41,7 +41,7 @@ function scalesFor({ ratings, eventsHeld }: RankerInput): Record<Criterion, Scal
       measure: ({ eventsAttended }) =>
         known(
           eventsHeld > 0 ? eventsAttended : null,
-          (value) => `came to ${value} of ${eventsHeld} ${eventsHeld === 1 ? 'event' : 'events'}`,
+          (value) => `came to ${value} of ${plural(eventsHeld, 'event')}`,
           'no events yet',
         ),
     },

@@ -1,9 +1,8 @@
+import { plural } from '../common/counts';
 import { averageRating, type Note } from '../notes/schema';
 import type { Pnm } from '../pnms/schema';
 
 const MOST_INTERESTS = 5;
-
-const count = (amount: number, noun: string) => `${amount} ${noun}${amount === 1 ? '' : 's'}`;
 
 /** A few sentences from ratings, attendance and interests, with no model involved. */
 export function builtInSummary(
@@ -18,10 +17,10 @@ export function builtInSummary(
     rated.some(({ rating }) => rating !== null && rating <= 2);
   return [
     raters > 0
-      ? `Rated ${averageRating(rated)?.toFixed(2)} by ${count(raters, 'member')}${divided ? ', with opinions divided' : ''}.`
+      ? `Rated ${averageRating(rated)?.toFixed(2)} by ${plural(raters, 'member')}${divided ? ', with opinions divided' : ''}.`
       : 'Not rated yet.',
     eventsAttended > 0
-      ? `Came to ${count(eventsAttended, 'event')}.`
+      ? `Came to ${plural(eventsAttended, 'event')}.`
       : 'Has not been to an event yet.',
     ...(interests.length > 0 ? [`Into ${interests.slice(0, MOST_INTERESTS).join(', ')}.`] : []),
   ].join(' ');

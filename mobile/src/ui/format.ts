@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+export { formatCount, plural } from '@chapter/domain/common/counts';
+
 /** An ISO time, an ISO day, a Date or milliseconds. Everything is shown in the device's zone. */
 export type Instant = string | number | Date;
 
@@ -54,15 +56,6 @@ export function formatRelative(at: Instant, now: Instant = Date.now()): string {
   const time = moment(at);
   if (Math.abs(time.diff(now, 'seconds')) < 45) return 'just now';
   return Math.abs(time.diff(now, 'days')) < 7 ? time.from(now) : formatDate(at, now);
-}
-
-/** "5,000". */
-export const formatCount = (count: number): string =>
-  String(count).replace(/\B(?=(\d{3})+$)/g, ',');
-
-/** "1 PNM", "2 PNMs"; give the plural where adding an s won't do. */
-export function plural(count: number, one: string, many = `${one}s`): string {
-  return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
 
 /** Holds a share between 0 and 1, taking 0 ÷ 0 as none. */

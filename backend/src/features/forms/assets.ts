@@ -1,14 +1,28 @@
+import { palettes, withAlpha, type ColorName, type Palette } from '@chapter/domain/common/colors';
 import { markup } from './markup';
+
+const USED: ColorName[] = [
+  'accent',
+  'onAccent',
+  'page',
+  'card',
+  'border',
+  'outline',
+  'text',
+  'muted',
+  'ink',
+  'danger',
+];
+
+const variablesOf = (palette: Palette) =>
+  USED.map((name) => `--${name}: ${palette[name]}`).join('; ');
+
+const tint = (opacity: number) => withAlpha(palettes.light.accent, opacity);
 
 /** The app's palette and shapes, inline so that the page is one request on a weak signal. */
 export const STYLES = markup`
-:root { color-scheme: light dark; --gold: #EAB308; --navy: #0F1838; --page: #FAFAFA; --card: #FFF;
-  --border: #E4E4E7; --outline: #8A8A93; --text: #0F0F0F; --muted: #52525B; --ink: var(--navy);
-  --danger: #B91C1C }
-@media (prefers-color-scheme: dark) {
-  :root { --page: #0F0F0F; --card: #1A1A1A; --border: #2D2D2D; --outline: #7C7C86; --text: #FAFAFA;
-    --muted: #B0B0B8; --ink: var(--gold); --danger: #F98A8A }
-}
+:root { color-scheme: light dark; ${variablesOf(palettes.light)} }
+@media (prefers-color-scheme: dark) { :root { ${variablesOf(palettes.dark)} } }
 * { box-sizing: border-box; margin: 0; min-width: 0 }
 body { background: var(--page); color: var(--text); font: 1rem/1.5 system-ui, sans-serif;
   overflow-wrap: anywhere }
@@ -18,9 +32,10 @@ main { max-width: 560px; margin: auto; padding: 24px 16px }
   letter-spacing: .6px; text-transform: uppercase }
 h1 { display: flex; gap: 8px; font-size: 1.375rem; line-height: 1.75rem }
 h1::before { content: ""; flex: none; width: 3px; height: 22px; margin-top: 3px; border-radius: 2px;
-  background: var(--gold) }
+  background: var(--accent) }
 .card { padding: 16px; border: 1px solid var(--border); border-radius: 12px; background: var(--card) }
-.notice { padding: 12px 16px; border: 1px solid #EAB30859; border-radius: 12px; background: #EAB3081F }
+.notice { padding: 12px 16px; border: 1px solid ${tint(0.35)}; border-radius: 12px;
+  background: ${tint(0.12)} }
 fieldset { padding: 0; border: 0 }
 label, legend { display: block; padding: 0 0 4px; color: var(--muted); font-size: .875rem;
   font-weight: 600 }
@@ -34,7 +49,7 @@ textarea { resize: vertical }
 .option { display: flex; gap: 12px; align-items: center; min-height: 44px; padding: 0;
   color: inherit; font: inherit }
 .option input { flex: none; width: 22px; height: 22px; min-height: 0; accent-color: var(--ink) }
-button { border: 0; background: var(--gold); color: var(--navy); font-weight: 700; cursor: pointer }
+button { border: 0; background: var(--accent); color: var(--onAccent); font-weight: 700; cursor: pointer }
 button:active { opacity: .75 }
 li { white-space: pre-wrap }
 `;

@@ -1,8 +1,26 @@
+import type { Chapter } from '../../chapters/schema';
+import { DEFAULT_BID_STAGES, DEFAULT_PNM_STAGES } from '../../chapters/stages';
 import type { RushEvent } from '../../events/schema';
 import type { Member } from '../../members/schema';
+import { createdPnm } from '../../pnms/edit';
 import type { Pnm } from '../../pnms/schema';
 
-const AT = '2027-01-06T19:00:00.000Z';
+export const AT = '2027-01-06T19:00:00.000Z';
+
+export const aChapter = (): Chapter => ({
+  id: 'chapter',
+  name: 'Alpha Test',
+  orgType: 'sorority',
+  school: 'Example University',
+  term: 'Spring 2027',
+  inviteCode: 'ABCDEF',
+  pnmStages: [...DEFAULT_PNM_STAGES],
+  bidStages: [...DEFAULT_BID_STAGES],
+  offeredStage: 'Offered',
+  acceptedStage: 'Accepted',
+  interestMerges: [],
+  createdAt: AT,
+});
 
 export const aMember = (id: string, interests: string[] = [], more?: Partial<Member>): Member => ({
   id,
@@ -19,32 +37,12 @@ export const aMember = (id: string, interests: string[] = [], more?: Partial<Mem
 });
 
 export const aPnm = (id: string, interests: string[] = [], more?: Partial<Pnm>): Pnm => ({
-  id,
-  chapterId: 'chapter',
-  firstName: id,
-  lastName: 'Stone',
-  phone: null,
-  email: null,
-  hometown: null,
-  major: null,
-  gradYear: null,
-  gpa: null,
+  ...createdPnm(
+    { firstName: id, lastName: 'Stone' },
+    { id, source: 'manual', createdBy: null, createdAt: AT },
+    aChapter(),
+  ),
   interests,
-  tags: [],
-  details: [],
-  pnmNumber: null,
-  pointPersonId: null,
-  photoUrl: null,
-  stage: 'New',
-  bidStage: 'Not offered',
-  avgRating: null,
-  aiRank: null,
-  aiReason: null,
-  source: 'manual',
-  formerIds: [],
-  createdBy: null,
-  createdAt: AT,
-  updatedAt: AT,
   ...more,
 });
 

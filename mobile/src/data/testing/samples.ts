@@ -1,16 +1,9 @@
 import type { Attendance } from '@chapter/domain/attendance/schema';
-import type { Chapter } from '@chapter/domain/chapters/schema';
-import { DEFAULT_BID_STAGES, DEFAULT_PNM_STAGES } from '@chapter/domain/chapters/stages';
-import type { RushEvent } from '@chapter/domain/events/schema';
-import type { Member } from '@chapter/domain/members/schema';
+import { aChapter, aMember, anEvent, aPnm, AT } from '@chapter/domain/matching/testing/people';
 import type { Note } from '@chapter/domain/notes/schema';
-import { createdPnm } from '@chapter/domain/pnms/edit';
-import type { Pnm } from '@chapter/domain/pnms/schema';
 import type { Task } from '@chapter/domain/tasks/schema';
 
 export const MY_ID = 'me';
-const AT = '2027-01-06T19:00:00.000Z';
-const chapterId = 'chapter';
 
 let made = 0;
 export const sampleId = () => `00000000-0000-4000-8000-${String(++made).padStart(12, '0')}`;
@@ -20,40 +13,14 @@ const sample =
   <Row>(defaults: () => Row) =>
   (fields: Partial<Row> = {}): Row => ({ ...defaults(), ...fields });
 
-export const sampleChapter = sample<Chapter>(() => ({
-  id: chapterId,
-  name: 'Alpha Test',
-  orgType: 'sorority',
-  school: 'Example University',
-  term: 'Spring 2027',
-  inviteCode: 'ABCDEF',
-  pnmStages: [...DEFAULT_PNM_STAGES],
-  bidStages: [...DEFAULT_BID_STAGES],
-  offeredStage: 'Offered',
-  acceptedStage: 'Accepted',
-  interestMerges: [],
-  createdAt: AT,
-}));
+export const sampleChapter = sample(aChapter);
 
-export const sampleMember = sample<Member>(() => ({
-  id: sampleId(),
-  chapterId,
-  userId: sampleId(),
-  displayName: 'Morgan Hale',
-  role: 'active',
-  interests: [],
-  hometown: null,
-  major: null,
-  joinedAt: AT,
-  leftAt: null,
-}));
+export const sampleMember = sample(() =>
+  aMember(sampleId(), [], { userId: sampleId(), displayName: 'Morgan Hale' }),
+);
 
-export const samplePnm = sample<Pnm>(() =>
-  createdPnm(
-    { firstName: 'Jamie', lastName: 'Rivers' },
-    { id: sampleId(), source: 'manual', createdBy: MY_ID, createdAt: AT },
-    sampleChapter(),
-  ),
+export const samplePnm = sample(() =>
+  aPnm(sampleId(), [], { firstName: 'Jamie', lastName: 'Rivers', createdBy: MY_ID }),
 );
 
 export const sampleNote = sample<Note>(() => ({
@@ -66,19 +33,7 @@ export const sampleNote = sample<Note>(() => ({
   createdAt: AT,
 }));
 
-export const sampleEvent = sample<RushEvent>(() => ({
-  id: sampleId(),
-  chapterId,
-  title: 'Open house',
-  type: 'open house',
-  startAt: AT,
-  endAt: '2027-01-06T21:00:00.000Z',
-  location: '',
-  description: '',
-  hostIds: [],
-  expectedPnmIds: [],
-  capacity: null,
-}));
+export const sampleEvent = sample(() => anEvent({ id: sampleId() }));
 
 export const sampleAttendance = sample<Attendance>(() => ({
   id: sampleId(),
@@ -90,7 +45,7 @@ export const sampleAttendance = sample<Attendance>(() => ({
 
 export const sampleTask = sample<Task>(() => ({
   id: sampleId(),
-  chapterId,
+  chapterId: aChapter().id,
   title: 'Print name tags',
   dueAt: null,
   assigneeIds: [MY_ID],

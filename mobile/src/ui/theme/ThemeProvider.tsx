@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useMemo, type ComponentProps, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
-import type { Scheme } from './colors';
+import type { Scheme } from '@chapter/domain/common/colors';
 import { ColorsContext, themes } from './context';
 import { paperTheme } from './paper';
 

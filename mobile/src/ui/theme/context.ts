@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { palettes, type Palette, type Scheme } from './colors';
+import { palettes, type Palette, type Scheme } from '@chapter/domain/common/colors';
 import { tintsFor, type Hue, type Tint } from './hues';
 
 export interface Colors extends Palette {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { palettes } from './colors';
+import { palettes } from '@chapter/domain/common/colors';
 import { tintsFor } from './hues';
 
 const channels = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 255);

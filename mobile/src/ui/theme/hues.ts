@@ -1,4 +1,4 @@
-import { withAlpha, type Scheme } from './colors';
+import { withAlpha, type Scheme } from '@chapter/domain/common/colors';
 
 /** Each hue at full strength, and the shades of it that are legible on its tint. */
 const HUES = {

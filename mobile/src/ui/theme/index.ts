@@ -1,4 +1,4 @@
-export { withAlpha, type ColorName, type Scheme } from './colors';
+export { withAlpha, type ColorName, type Scheme } from '@chapter/domain/common/colors';
 export { makeStyles, themes, useColors, type Colors } from './context';
 export { hueAt, hueFor, type Hue, type Tint } from './hues';
 export { ThemeProvider } from './ThemeProvider';
