@@ -35,11 +35,17 @@ export function inserter<Column extends string>(
     );
   }
 
-  return async (db: Db, rows: readonly Record<Column, unknown>[]): Promise<void> => {
+  /** `shared` has the cells that are the same in every row. */
+  return async <Shared extends Column = never>(
+    db: Db,
+    rows: readonly Record<Exclude<Column, NoInfer<Shared>>, unknown>[],
+    shared?: Record<Shared, unknown>,
+  ): Promise<void> => {
+    const fixed = columns.map((column) => (shared as Cells | undefined)?.[column]);
     for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
       const cells: unknown[] = [];
       for (const row of rows.slice(start, start + ROWS_PER_INSERT))
-        for (const column of columns) cells.push(toCell(row[column]));
+        columns.forEach((column, at) => cells.push(toCell(fixed[at] ?? (row as Cells)[column])));
       await prepared(db, shape, cells, (slots) => build(db, slots));
     }
   };

@@ -6,9 +6,9 @@ import {
 } from '@chapter/domain/api/endpoint';
 import { notFound, Refusal } from '@chapter/domain/api/refusal';
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import { authorize, findCaller, type Caller, type Membership } from '../auth/caller';
 import { inSnapshot } from '../db/open';
-import type { Db } from '../db/tables';
 import { cursorAt } from '../live/delta';
 import type { Services } from '../services';
 import { Reader } from '../store/reader';
@@ -44,6 +44,8 @@ interface Written {
 export class Api {
   readonly endpoints: Endpoint[] = [];
   private readonly writes = new Map<string, (call: SignedCall) => Promise<Written>>();
+  /** By session id. */
+  private readonly writers = new LRUCache<string, Caller>({ max: 10_000 });
   private readonly countCall: (userId: string) => void;
 
   constructor(
@@ -68,7 +70,8 @@ export class Api {
     handle: (call: AccountCall<E>) => Answered<E>,
   ): void {
     this.route(endpoint, async (call, http) => {
-      const caller = await this.identify(this.services.db, call);
+      const caller = await findCaller(this.services.db, call.sessionId);
+      this.countCall(caller.userId);
       return handle({ ...readInput(endpoint, call), ...http, caller });
     });
   }
@@ -77,7 +80,11 @@ export class Api {
   read<E extends MemberEndpoint>(endpoint: E, handle: (call: ReadCall<E>) => Answered<E>): void {
     this.route(endpoint, (call, http) =>
       inSnapshot(this.services.db, async (db) => {
-        const { input, actor, head } = await this.admit(db, endpoint, call);
+        const { input, actor, head } = this.admit(
+          endpoint,
+          call,
+          await findCaller(db, call.sessionId),
+        );
         return handle({
           ...input,
           ...http,
@@ -90,15 +97,27 @@ export class Api {
   }
 
   write<E extends MemberEndpoint, Result>(endpoint: E, handler: WriteHandler<E, Result>): void {
-    const { db } = this.services;
-    const attempt = async (as: E, call: SignedCall) =>
-      this.commit(as, handler, call, await this.admit(db, as, call));
-    const perform = (call: SignedCall) =>
-      attempt(endpoint, call).catch(async (error: unknown) => {
+    const attempt = async (as: E, call: SignedCall, caller: Caller) =>
+      this.commit(as, handler, call, this.admit(as, call, caller));
+
+    const perform = async (call: SignedCall) => {
+      // The write path checks the caller under the lock, so the last lookup serves to find the
+      // chapter. It may be stale, so a refusal counts only after a fresh one.
+      const lastSeen = this.writers.get(call.sessionId);
+      try {
+        if (lastSeen) return await attempt(endpoint, call, lastSeen);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        this.writers.delete(call.sessionId);
+      }
+      const caller = await findCaller(this.services.db, call.sessionId);
+      this.writers.set(call.sessionId, caller);
+      return attempt(endpoint, call, caller).catch(async (error: unknown) => {
         // Someone demoted after a write whose reply was lost must still learn that it was made.
-        if (!(await this.isForbiddenRepeat(endpoint, call, error))) throw error;
-        return attempt({ ...endpoint, access: 'view' }, call);
+        if (!(await this.isForbiddenRepeat(endpoint, call, caller, error))) throw error;
+        return attempt({ ...endpoint, access: 'view' }, call, caller);
       });
+    };
     this.writes.set(nameOf(endpoint), perform);
     this.route(endpoint, async (call, http) => deliver(http, await perform(call)));
   }
@@ -113,7 +132,7 @@ export class Api {
     this.route(
       endpoint,
       async (call, http) => {
-        const admitted = await this.admit(db, endpoint, call);
+        const admitted = this.admit(endpoint, call, await findCaller(db, call.sessionId));
         const { input, actor, head } = admitted;
         return handle({
           ...input,
@@ -138,28 +157,22 @@ export class Api {
   private async isForbiddenRepeat(
     endpoint: Endpoint,
     call: SignedCall,
+    { userId }: Caller,
     error: unknown,
   ): Promise<boolean> {
     if (!(error instanceof Refusal && error.code === 'forbidden')) return false;
-    const { db } = this.services;
-    const key = receiptKey(endpoint, (await findCaller(db, call.sessionId)).userId, call);
-    return key !== undefined && (await findReceipt(db, key)) !== undefined;
+    const key = receiptKey(endpoint, userId, call);
+    return key !== undefined && (await findReceipt(this.services.db, key)) !== undefined;
   }
 
-  private async identify(db: Db, { sessionId }: SignedCall): Promise<Caller> {
-    const caller = await findCaller(db, sessionId);
-    this.countCall(caller.userId);
-    return caller;
-  }
-
-  private async admit<E extends MemberEndpoint>(
-    db: Db,
+  private admit<E extends MemberEndpoint>(
     endpoint: E,
     call: SignedCall,
-  ): Promise<Admitted<E>> {
-    const caller = await this.identify(db, call);
-    const membership = authorize(caller, endpoint.access, call.memberId);
-    return { ...membership, userId: caller.userId, input: readInput(endpoint, call) };
+    caller: Caller,
+  ): Admitted<E> {
+    this.countCall(caller.userId);
+    const { actor, head } = authorize(caller, endpoint.access, call.memberId);
+    return { actor, head, userId: caller.userId, input: readInput(endpoint, call) };
   }
 
   private async commit<E extends MemberEndpoint, Result>(
@@ -173,11 +186,10 @@ export class Api {
       chapterId: admitted.head.chapterId,
       // The role may have changed while this write waited for its turn.
       authorize: async (db) =>
-        ({ actor } = authorize(await findCaller(db, call.sessionId), endpoint.access, actor.id))
-          .actor,
+        ({ actor } = authorize(await findCaller(db, call.sessionId), endpoint.access, actor.id)),
       receipt: receiptKey(endpoint, admitted.userId, call),
       event: handler.event,
-      apply: (tx) => handler.apply({ ...admitted.input, tx, actor }),
+      apply: (tx) => handler.apply({ tx, actor, ...admitted.input }),
       answer: handler.answer,
     });
     return { answer, cursor: cursorAt(head, actor) };

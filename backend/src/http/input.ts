@@ -11,14 +11,13 @@ export interface RawCall {
   body?: unknown;
 }
 
-const pathIds = z.record(z.string(), ref).optional();
 const carriesClientId = z.object({ clientId: clientId.nullish() }).optional();
 
 export function readInput<E extends Endpoint>(
   endpoint: E,
   { params, query, body }: RawCall,
 ): InputOf<E> {
-  if (!pathIds.safeParse(params && { ...params }).success) throw notFound('item');
+  if (!Object.values(params ?? {}).every((id) => ref.safeParse(id).success)) throw notFound('item');
   return {
     params,
     query: endpoint.query && parseOrRefuse(endpoint.query, query ?? {}),

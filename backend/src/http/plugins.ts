@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import { CURSOR_HEADER } from '@chapter/domain/api/endpoint';
 import { Refusal } from '@chapter/domain/api/refusal';
 import compress from '@fastify/compress';
@@ -5,6 +7,22 @@ import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 import { refuse } from './errors';
+
+/** They are the same for every reply, so helmet is asked once. */
+function securityHeaders() {
+  const reply = new ServerResponse(new IncomingMessage(new Socket()));
+  helmet({
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:', 'https://*.sentry.io'],
+        // It would break plain HTTP on a chapter house's network.
+        upgradeInsecureRequests: null,
+      },
+    },
+  })(reply.req, reply, () => undefined);
+  return reply.getHeaders();
+}
 
 /** What every request and reply passes through. */
 export async function registerPlugins(app: FastifyInstance): Promise<void> {
@@ -21,18 +39,11 @@ export async function registerPlugins(app: FastifyInstance): Promise<void> {
     (request, body: string, done) => (body === '' ? done(null) : parseJson(request, body, done)),
   );
 
-  // Fastify's plugin for helmet would set it up anew, twice, for every request.
-  const secure = helmet({
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:', 'https://*.sentry.io'],
-        // It would break plain HTTP on a chapter house's network.
-        upgradeInsecureRequests: null,
-      },
-    },
+  const secure = securityHeaders();
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(secure);
+    done();
   });
-  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   // Calls carry a bearer token and no cookie, so another origin gains nothing by making one.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

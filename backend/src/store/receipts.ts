@@ -42,7 +42,9 @@ export async function once<Result>(
     return JSON.parse(earlier.result) as Result;
   }
   const result = await apply();
-  const { chapterId } = tx;
-  await addReceipts(tx.db, [{ chapterId, result: JSON.stringify(result ?? null), ...key }]);
+  await addReceipts(tx.db, [key], {
+    chapterId: tx.chapterId,
+    result: JSON.stringify(result ?? null),
+  });
   return result;
 }

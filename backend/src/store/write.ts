@@ -1,6 +1,7 @@
 import { notFound } from '@chapter/domain/api/refusal';
 import type { Actor } from '@chapter/domain/members/roles';
 import type { LiveEvent } from '@chapter/domain/sync/frames';
+import type { Membership } from '../auth/caller';
 import type { Db } from '../db/tables';
 import type { Bus } from '../live/bus';
 import { createHead, findHead, lockHead, logChanges, type Head } from './change-log';
@@ -13,7 +14,7 @@ export interface WritePlan<Result, Answer> {
   chapterId: string;
   newChapter?: boolean;
   /** Says who is acting, or refuses, once the chapter is locked. Absent for the backend's own work. */
-  authorize?(db: Db): Promise<Actor>;
+  authorize?(db: Db): Promise<Membership>;
   receipt?: ReceiptKey;
   /** The name under which sockets hear of the change. */
   event?: LiveEvent;
@@ -40,18 +41,20 @@ export function writePath(
 
   return async <Result, Answer>(plan: WritePlan<Result, Answer>) => {
     const { chapterId, receipt, event = 'dashboard.changed' } = plan;
-    const { afterCommit, ...written } = await commit(chapterId, async (trx) => {
-      const takeHead = locked.has(trx) ? findHead : lockHead;
-      const before = await (plan.newChapter ? createHead : takeHead)(trx, chapterId);
-      const actor = (await plan.authorize?.(trx)) ?? null;
-      if (!before) throw notFound('chapter');
+    const { written, afterCommit } = await commit(chapterId, async (trx) => {
+      const lock = plan.newChapter ? createHead : lockHead;
+      const taken = plan.newChapter || !locked.has(trx) ? await lock(trx, chapterId) : undefined;
+      const membership = await plan.authorize?.(trx);
+      const before = taken ?? membership?.head ?? (await findHead(trx, chapterId));
+      if (before?.chapterId !== chapterId) throw notFound('chapter');
+      const actor = membership?.actor ?? null;
 
       const tx = new Writer(trx, chapterId, actor, clock().toISOString(), reactions);
       const result = await (receipt ? once(tx, receipt, () => plan.apply(tx)) : plan.apply(tx));
       const head = await logChanges(trx, before, tx.touched.values(), event);
       const answer = (await plan.answer?.(tx, result)) as Answer;
       locked.add(trx);
-      return { answer, head, actor, afterCommit: tx.afterCommit };
+      return { written: { answer, head, actor }, afterCommit: tx.afterCommit };
     });
     for (const step of afterCommit) step();
     bus.publish({ chapterId });

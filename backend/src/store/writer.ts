@@ -11,20 +11,22 @@ import {
 } from '@chapter/domain/sync/collections';
 import { codecs } from '../db/codec';
 import { inserter } from '../db/insert';
+import { isUniqueViolation } from '../db/open';
 import type { Db } from '../db/tables';
 import type { Happenings, Reactions } from './reactions';
-import { Reader, withId, type Filter } from './reader';
+import { Reader, type Filter } from './reader';
 
 /** Keeps a statement well within both databases' limits on parameters. */
 export const ROWS_PER_STATEMENT = 500;
 
-const saverOf = (name: CollectionName) =>
-  inserter(name, [...new Set(['chapterId', ...codecs[name].columns])], ['chapterId', 'id']);
+function insertersOf(name: CollectionName) {
+  const columns = [...new Set(['chapterId', ...codecs[name].columns])];
+  return { add: inserter(name, columns), save: inserter(name, columns, ['chapterId', 'id']) };
+}
 
-const savers = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, saverOf(name)])) as Record<
-  CollectionName,
-  ReturnType<typeof saverOf>
->;
+const inserters = Object.fromEntries(
+  COLLECTION_NAMES.map((name) => [name, insertersOf(name)]),
+) as Record<CollectionName, ReturnType<typeof insertersOf>>;
 
 export interface Touch extends Audience {
   collection: CollectionName;
@@ -51,20 +53,19 @@ export class Writer extends Reader {
 
   /** Stores whole rows, new or changed. The chapter is locked, so nothing slips between a read and this. */
   async save<Name extends CollectionName>(name: Name, rows: readonly Rows[Name][]): Promise<void> {
-    const { chapterId } = this;
-    await savers[name](
-      this.db,
-      rows.map((row) => ({ ...row, chapterId })),
-    );
+    await inserters[name].save(this.db, rows, { chapterId: this.chapterId });
     this.touch(name, rows, 0);
   }
 
   /** Stores a row whose id the caller may have chosen, and gives that id. */
   async create<Name extends CollectionName>(name: Name, row: Rows[Name]): Promise<string> {
-    if ((await this.listUnfiltered(name, withId(row.id))).length > 0) {
+    try {
+      await inserters[name].add(this.db, [row], { chapterId: this.chapterId });
+    } catch (error) {
+      if (!isUniqueViolation(error)) throw error;
       throw conflict('id_taken', `That ${collections[name].noun} already exists`);
     }
-    await this.save(name, [row]);
+    this.touch(name, [row], 0);
     return row.id;
   }
 
@@ -122,11 +123,13 @@ export class Writer extends Reader {
     gone: number,
   ): void {
     for (const row of rows) {
+      const { group, ownerId } = audienceOf(collection, row);
       this.touched.set(`${collection}/${row.id}`, {
         collection,
         rowId: row.id,
         gone,
-        ...audienceOf(collection, row),
+        group,
+        ownerId,
       });
     }
   }
