@@ -181,3 +181,13 @@ describe('reading its own output', () => {
     );
   });
 });
+
+test('a plain list of wordings reads as it does with any other separator', () => {
+  const wording = fc.constantFrom(...allWordings().map(({ text }) => text));
+  fc.assert(
+    fc.property(fc.array(wording, { minLength: 2, maxLength: 6 }), (items) => {
+      expect(read(items.join(', '))).toEqual(read(items.join(' • ')));
+    }),
+    { seed: 7, numRuns: 2000 },
+  );
+});

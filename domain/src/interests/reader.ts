@@ -20,6 +20,13 @@ const MAX_REREADS = 4;
 // One letter, one letter repeated, or a bare number.
 const SAYS_NOTHING = /^(?:[a-z]|[\d.]*|([a-z])\1+)$/;
 
+/** "Golf, chess, hiking" needs no grammar, and a spreadsheet holds thousands like it. */
+function readPlainList(text: string): string[] | null {
+  if (!/^[a-z ,-]+$/i.test(text)) return null;
+  const names = text.split(',').map(knownInterest);
+  return names.every((name) => name !== null) ? names : null;
+}
+
 function readEntry(text: string, renames: ReadonlyMap<string, string>, rereads = 0): string[] {
   const key = phraseKey(text);
   const whole = renames.get(key) ?? wordingsByKey().get(key)?.entry.name;
@@ -43,7 +50,9 @@ export function readInterests(
 ): string[] {
   const renames = renamesOf(merges);
   return applyMerges(
-    typed.flatMap((entry) => readEntry(entry, renames)),
+    typed.flatMap(
+      (entry) => (renames.size === 0 && readPlainList(entry)) || readEntry(entry, renames),
+    ),
     merges,
   );
 }

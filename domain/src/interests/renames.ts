@@ -21,4 +21,4 @@ export function renamesOf(merges: readonly InterestMerge[]): Renames {
 
 /** The name that this chapter uses for an interest. */
 export const renamed = (interest: string, merges: readonly InterestMerge[]): string =>
-  renamesOf(merges).get(phraseKey(interest)) ?? interest;
+  (merges.length > 0 && renamesOf(merges).get(phraseKey(interest))) || interest;

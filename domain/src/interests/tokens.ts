@@ -69,6 +69,7 @@ export function tokenize(typed: string): Token[] {
 /** Spaces and hyphens are left out, so "video games" and "videogames" agree. */
 export function phraseKey(phrase: string): string {
   // The index is built from thousands of plain phrases, which need none of the tokenizer's work.
+  if (/^[a-z]*$/i.test(phrase)) return singular(phrase.toLowerCase());
   if (/^[a-z0-9 ]*$/i.test(phrase)) return phrase.toLowerCase().split(' ').map(singular).join('');
   return tokenize(phrase)
     .map(({ key }) => key)

@@ -29,7 +29,10 @@ export type PnmOrigin = Pick<Pnm, 'id' | 'source' | 'createdBy' | 'createdAt'>;
 
 export function createdPnm({ id, ...fields }: NewPnm, origin: PnmOrigin, chapter: Chapter): Pnm {
   const blank: Pnm = {
-    ...origin,
+    id: origin.id,
+    source: origin.source,
+    createdBy: origin.createdBy,
+    createdAt: origin.createdAt,
     chapterId: chapter.id,
     firstName: fields.firstName,
     lastName: fields.lastName,

@@ -1,3 +1,4 @@
+import { isPossiblePhoneNumber } from 'libphonenumber-js';
 import { describe, expect, it } from 'vitest';
 import { email, gpa, gradYear, phone, pnmNumber } from './fields';
 
@@ -64,3 +65,12 @@ it('stores a PNM number without its sign', () =>
     '007',
     null,
   ]));
+
+it('takes ten digits as a phone number exactly when the library finds them possible', () => {
+  for (let area = 0; area < 1000; area++) {
+    for (const rest of ['555-0101', '0000000', '123 4567']) {
+      const typed = `(${String(area).padStart(3, '0')}) ${rest}`;
+      expect(phone.safeParse(typed).success, typed).toBe(isPossiblePhoneNumber(typed, 'US'));
+    }
+  }
+});

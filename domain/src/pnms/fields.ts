@@ -16,9 +16,12 @@ const YEAR_MESSAGE = 'Graduation year must be a year like 2030';
 export const MAX_TAGS = 30;
 export const MAX_DETAILS = 60;
 
+/** Most numbers are written like this, and the library takes long to agree that they will do. */
+const TEN_DIGITS = /^(?:[2-9]\d\d|\([2-9]\d\d\))[ .-]?\d{3}[ .-]?\d{4}$/;
+
 /** Kept as typed. Possible and not "valid", because made-up area codes such as 555 get typed. */
 export const phone = nullableLine('Phone', 40).refine(
-  (typed) => typed === null || isPossiblePhoneNumber(typed, 'US'),
+  (typed) => typed === null || TEN_DIGITS.test(typed) || isPossiblePhoneNumber(typed, 'US'),
   PHONE_MESSAGE,
 );
 

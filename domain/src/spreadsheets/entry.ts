@@ -119,8 +119,10 @@ function readEntry(
       .join(', ') ||
     (inLine.get(target) ?? '');
 
+  const { firstName, lastName } = readName(cell, layout.isExport);
   const entry: Entry = {
-    ...readName(cell, layout.isExport),
+    firstName,
+    lastName,
     interests: line?.interests ?? [],
     tags: [],
     details: [],

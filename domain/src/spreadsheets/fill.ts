@@ -1,6 +1,6 @@
 import { fold } from '../common/fold';
 import { editList } from '../common/lists';
-import { emailKey, foldName, nameKey, numberKey, phoneKey } from '../duplicates/keys';
+import { emailKey, foldName, keysOf, nameKey, numberKey, phoneKey } from '../duplicates/keys';
 import { interestKey } from '../interests/reader';
 import { MAX_INTERESTS } from '../interests/schema';
 import { MAX_DETAILS, MAX_TAGS } from '../pnms/fields';
@@ -70,7 +70,7 @@ export function fillFrom(
     return kept;
   }
 
-  const name = nameKey(entry);
+  const { name } = keysOf(entry);
   if (
     name &&
     name !== nameKey(stored) &&

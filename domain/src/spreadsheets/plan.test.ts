@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createdPnm } from '../pnms/edit';
+import { withoutPause } from '../common/steps';
 import { layoutOf } from './layout';
 import { planImport } from './plan';
 import { tableRow } from './table';
@@ -14,7 +15,9 @@ function plan(lines: string[], stored = [], choices = []) {
   const table = lines.flatMap((line, at) => tableRow(at + 1, line.split('|')) ?? []);
   let count = 0;
   const context = { chapter, pnms, memberId: 'm', now, newId: () => `new-${count++}` };
-  const { rows, people } = planImport(layoutOf(table, chapter.pnmStages), context, choices);
+  const { rows, people } = withoutPause(
+    planImport(layoutOf(table, chapter.pnmStages), context, choices),
+  );
   return { rows, outcomes: rows.map(({ outcome }) => outcome), pnms: people.map(({ pnm }) => pnm) };
 }
 
@@ -169,4 +172,23 @@ test('every row that is not a person is skipped, with its number and the reason'
     [7, 'Repeats the header'],
     [8, 'A total, not a person'],
   ]);
+});
+
+test('a short sheet meets the same people in a large chapter as in a small one', () => {
+  const lines = ['Name|Phone|PNM #', 'Sam Lee', 'Mike Stone', 'Ava Cho|202-555-0101', '||7'];
+  const stored = [
+    {},
+    { firstName: 'Michael', lastName: 'Stone' },
+    { firstName: 'Zoe', lastName: 'Park', phone: '2025550101' },
+    { firstName: 'Kai', lastName: 'Ng', pnmNumber: '7' },
+  ];
+  const strangers = ['Abara', 'Bloom', 'Castillo'].map((lastName) => ({ lastName }));
+  const { rows } = plan(lines, stored);
+  expect(rows.map(({ match, question }) => match?.name ?? question?.candidates[0].name)).toEqual([
+    'Sam Lee',
+    'Michael Stone',
+    'Zoe Park',
+    'Kai Ng',
+  ]);
+  expect(plan(lines, [...stored, ...strangers]).rows).toEqual(rows);
 });

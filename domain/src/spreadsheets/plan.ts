@@ -1,13 +1,14 @@
 import type { Chapter } from '../chapters/schema';
 import { fold } from '../common/fold';
-import { nameKey } from '../duplicates/keys';
+import { mapInSteps, type Steps } from '../common/steps';
+import { keysOf } from '../duplicates/keys';
 import { createdPnm } from '../pnms/edit';
 import * as fields from '../pnms/fields';
 import { fullName, type Pnm } from '../pnms/schema';
 import { excerpt, entryReader, type Entry } from './entry';
 import { fillFrom } from './fill';
 import { isHeading, type Layout } from './layout';
-import { rosterOf, type Known, type Likeness, type Match } from './roster';
+import { rosterOf, sieveFor, type Known, type Likeness, type Match } from './roster';
 import { ADD_AS_NEW, SKIP_ROW, type Choice, type RowReport } from './schema';
 import { isContact } from './shapes';
 import type { TableRow } from './table';
@@ -24,6 +25,8 @@ export interface ImportPlan {
   rows: RowReport[];
   /** Everyone that a row is about. `before` is null for the new, and is `pnm` for the unchanged. */
   people: Known[];
+  /** Whether the plan might be another if this PNM were added, changed or gone. */
+  dependsOn(pnm: Pnm): boolean;
 }
 
 /** Why a row is part of the sheet's furniture and not a person. */
@@ -73,12 +76,12 @@ function decide(match: Match, answer: string | undefined): Known | 'add' | 'skip
 }
 
 /** Works out what each row does, in order, so that a row also meets the people above it. */
-export function planImport(
+export function* planImport(
   layout: Layout,
   { chapter, pnms, memberId, now, newId }: ImportContext,
   choices: readonly Choice[] = [],
-): ImportPlan {
-  const roster = rosterOf(pnms);
+): Steps<ImportPlan> {
+  const roster = rosterOf();
   const readEntry = entryReader(layout, chapter, now);
   const choiceFor = new Map(choices.map((choice) => [choice.row, choice]));
 
@@ -89,7 +92,7 @@ export function planImport(
       createdPnm({ firstName, lastName, stage }, origin, chapter),
       entry,
     );
-    roster.put({ key: `row-${row}`, pnm, before: null, row }, pnm);
+    roster.put({ key: `row-${row}`, pnm, before: null, row }, pnm, entry);
     return { outcome: 'created', pnmId: pnm.id, notes: [...entry.notes, ...notes] };
   }
 
@@ -112,24 +115,28 @@ export function planImport(
     };
   }
 
-  function planRow(row: TableRow): RowReport {
+  function readRow(row: TableRow) {
+    const reason = furniture(row, layout);
+    return { row, reason, entry: reason ? null : readEntry(row) };
+  }
+
+  function planRow({ row, reason, entry }: ReturnType<typeof readRow>): RowReport {
     const skipped: RowReport = {
       row: row.number,
       outcome: 'skipped',
       pnmId: null,
       name: excerpt(row.cells.filter(Boolean).slice(0, 3).join(' ')),
-      reason: furniture(row, layout),
+      reason,
       notes: [],
       conflicts: [],
       match: null,
       question: null,
     };
-    if (skipped.reason) return skipped;
+    if (!entry) return skipped;
 
-    const entry = readEntry(row);
     const problem = nameProblem(entry);
     // A name that no profile could hold must not be offered as a new name for one.
-    if (problem && nameKey(entry)) return { ...skipped, reason: problem };
+    if (problem && keysOf(entry).name) return { ...skipped, reason: problem };
     if (!problem) skipped.name = fullName(entry);
 
     const match = roster.match(entry);
@@ -154,6 +161,12 @@ export function planImport(
     return { ...line, ...add(entry, row.number), reason: flag };
   }
 
-  const rows = layout.body.map(planRow);
-  return { rows, people: [...roster.everyone.values()].filter(({ row }) => row !== null) };
+  const read = yield* mapInSteps(layout.body, readRow);
+  const entries = read.flatMap(({ entry }) => entry ?? []);
+  // A sieve costs about as much for a row as it saves for a PNM.
+  const dependsOn = pnms.length > entries.length ? yield* sieveFor(entries) : () => true;
+  yield* mapInSteps(pnms, (pnm) => dependsOn(pnm) && roster.putStored(pnm));
+  const rows = yield* mapInSteps(read, planRow);
+  const people = [...roster.everyone.values()].filter(({ row }) => row !== null);
+  return { rows, people, dependsOn };
 }

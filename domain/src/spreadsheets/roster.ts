@@ -1,3 +1,5 @@
+import { mapInSteps, type Steps } from '../common/steps';
+import { cluesOf } from '../duplicates/clues';
 import { describeLikeness, duplicateIndex, MAX_PER_CLUE } from '../duplicates/find';
 import { foldName, keysOf, perRow } from '../duplicates/keys';
 import { fullName, type Pnm } from '../pnms/schema';
@@ -43,39 +45,55 @@ const identifiersOf = (person: Pnm | Entry) =>
 
 const EVERY_COMBINATION = Array.from({ length: 2 ** IDENTIFIERS.length }, (_, bits) => bits);
 
+/** Tells the PNMs that some row could be or resemble from the rest, whom an import needn't index. */
+export function* sieveFor(entries: readonly Entry[]): Steps<(pnm: Pnm) => boolean> {
+  const sought = new Set<string>();
+  yield* mapInSteps(entries, (entry) => cluesOf(entry).forEach((clue) => sought.add(clue.sought)));
+  return (pnm) => cluesOf(pnm).some(({ filed }) => sought.has(filed));
+}
+
+const filesOf = perRow((person: Pnm | Entry) => {
+  const keys = keysOf(person);
+  const { name, number } = keys;
+  const exact = IDENTIFIERS.filter((key) => keys[key]).map(
+    (key) => `${name}\n${key}\n${keys[key]}`,
+  );
+  return { name: `name\n${name}`, number: number ? `number\n${number}` : '', exact };
+});
+
+function allFilesOf(person: Pnm | Entry): string[] {
+  const { name, number, exact } = filesOf(person);
+  return [`${name}\n${identifiersOf(person)}`, ...exact, ...(number ? [number] : [])];
+}
+
 /** The chapter's PNMs as the import has left them so far, indexed to say who a row is. */
-export function rosterOf(stored: readonly Pnm[]) {
+export function rosterOf() {
   const everyone = new Map<string, Known>();
   const files = new Map<string, Set<Known>>();
-  const lookalikes = duplicateIndex<Pnm>();
+  const lookalikes = duplicateIndex<Pnm | Entry>();
+  const describes = new Map<Pnm | Entry, Known>();
   const filed = (file: string) => [...(files.get(file) ?? [])];
 
-  function filesOf(person: Pnm | Entry) {
-    const keys = keysOf(person);
-    const { name, number } = keys;
-    const exact = IDENTIFIERS.flatMap((key) => (keys[key] ? `${name}\n${key}\n${keys[key]}` : []));
-    return { name: `name\n${name}`, number: number ? `number\n${number}` : '', exact };
-  }
-
-  function allFilesOf(pnm: Pnm): string[] {
-    const { name, number, exact } = filesOf(pnm);
-    return [`${name}\n${identifiersOf(pnm)}`, ...exact, ...(number ? [number] : [])];
-  }
-
-  /** Adds someone, or files them anew under what a row has changed. */
-  function put(known: Known, pnm: Pnm): void {
+  /**
+   * Adds someone, or files them anew under what a row has changed. A new PNM has the same keys as
+   * the row that it is made from, and that row's are already worked out.
+   */
+  function put(known: Known, pnm: Pnm, madeFrom?: Entry): void {
     if (everyone.has(pnm.id))
       for (const file of allFilesOf(known.pnm)) files.get(file)?.delete(known);
     known.pnm = pnm;
     everyone.set(pnm.id, known);
-    for (const file of allFilesOf(pnm)) files.set(file, (files.get(file) ?? new Set()).add(known));
-    lookalikes.add(pnm);
+    const person = madeFrom ?? pnm;
+    for (const file of allFilesOf(person))
+      files.set(file, (files.get(file) ?? new Set()).add(known));
+    lookalikes.add(person);
+    describes.set(person, known);
   }
 
   function likenessesOf(entry: Entry): Likeness[] {
     const found = new Map<Known, string>();
     for (const duplicate of lookalikes.find(entry)) {
-      const known = everyone.get(duplicate.person.id);
+      const known = describes.get(duplicate.person);
       if (known && !found.has(known)) found.set(known, describeLikeness(duplicate));
     }
     return Array.from(found, ([known, reason]) => ({ known, reason })).slice(0, MOST_OFFERED);
@@ -129,6 +147,7 @@ export function rosterOf(stored: readonly Pnm[]) {
   const otherHolder = (entry: Entry, known: Known): Known | undefined =>
     filed(filesOf(entry).number).find((holder) => holder !== known);
 
-  for (const pnm of stored) put({ key: pnm.id, pnm, before: pnm, row: null }, pnm);
-  return { put, match, otherHolder, everyone };
+  const putStored = (pnm: Pnm) => put({ key: pnm.id, pnm, before: pnm, row: null }, pnm);
+
+  return { put, putStored, match, otherHolder, everyone };
 }

@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { importPnms } from '@chapter/domain/spreadsheets/endpoints';
 import { layoutOf } from '@chapter/domain/spreadsheets/layout';
+import { planImport } from '@chapter/domain/spreadsheets/plan';
 import { countOutcomes, describeColumns } from '@chapter/domain/spreadsheets/report';
 import type { ImportReport, RowReport } from '@chapter/domain/spreadsheets/schema';
 import type { TaskCall } from '../../http/handlers';
+import { paced } from '../../paced';
 import type { Services } from '../../services';
 import type { Reader } from '../../store/reader';
 import { expectAt } from './expected';
 import { importedRows, recordRows } from './history';
-import { planAside } from './plan-aside';
-import { planHere, type PlanJob } from './plan-job';
 import { readUpload } from './upload';
 
 /** A repeat gets the first call's outcomes. The wording of each row is not stored, so it is rebuilt. */
@@ -43,21 +43,22 @@ export async function importSpreadsheet(
   });
   const seen = await read(readChapter);
   const layout = layoutOf(table, seen.chapter.pnmStages, options);
-  const job: PlanJob = {
-    ...seen,
-    layout,
-    choices: options.choices,
-    memberId: actor.id,
-    now: clock().toISOString(),
+  const planFor = (stored: typeof seen) => {
+    const context = {
+      memberId: actor.id,
+      now: clock().toISOString(),
+      newId: randomUUID,
+      ...stored,
+    };
+    return paced(planImport(layout, context, options.choices));
   };
-  const early = await planAside(job);
+  const early = await planFor(seen);
 
   /** Checked under the chapter's lock, so that two people importing one file create nobody twice. */
   async function currentPlan(store: Reader) {
     const current = await readChapter(store);
-    return isDeepStrictEqual(current, seen)
-      ? early
-      : planHere({ ...job, ...current, now: clock().toISOString() });
+    const basis = ({ chapter, pnms }: typeof seen) => [chapter, pnms.filter(early.dependsOn)];
+    return isDeepStrictEqual(basis(current), basis(seen)) ? early : planFor(current);
   }
 
   const report = (id: string | null, rows: RowReport[]): ImportReport => ({

@@ -12,26 +12,20 @@ import {
   type Table,
 } from '@chapter/domain/spreadsheets/table';
 import { isTypedByHand } from '@chapter/domain/spreadsheets/typed-lines';
-import { analyse } from 'chardet';
-import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
 /** Excel's own limit. Empty rows don't count toward ours, but each takes time to pass. */
 const LAST_ROW = 1_048_576;
 const SAMPLE_BYTES = 64 * 1024;
-/** Short, because the detector runs each of its thirty recognisers over all of it. */
-const ENCODING_SAMPLE_BYTES = 8 * 1024;
 
 // Tabs first: they win a tie, and a pasted cell often holds a comma.
 const DELIMITERS = ['\t', ',', ';', '|'];
 
-/** Unicode, or else the code page that Excel writes in the US: a roster is too short to guess more. */
-function decode(bytes: Buffer): string {
-  const unicode = analyse(bytes.subarray(0, ENCODING_SAMPLE_BYTES)).find(
-    ({ name, confidence }) => name.startsWith('UTF') && confidence >= 80,
-  );
-  const encoding = unicode?.name ?? (isUtf8(bytes) ? 'utf8' : 'windows-1252');
-  return iconv.decode(bytes, encoding).replace(/\r+\n?/g, '\n');
+/** Nearly every file is UTF-8, and needs none of the tables that other encodings load. */
+async function decode(bytes: Buffer): Promise<string> {
+  // UTF-16 passes for UTF-8 with a NUL after each letter.
+  if (isUtf8(bytes) && !bytes.includes(0)) return new TextDecoder().decode(bytes);
+  return (await import('./other-encodings')).decodeOther(bytes);
 }
 
 interface Parsed {
@@ -59,8 +53,8 @@ function parse(text: string, config: Papa.ParseConfig<string[]>, limit: number):
 }
 
 /** The rows of a CSV or TSV file, of pasted cells, or of lines that someone typed. */
-export function readText(bytes: Buffer): Table {
-  const text = decode(bytes);
+export async function readText(bytes: Buffer): Promise<Table> {
+  const text = (await decode(bytes)).replace(/\r+\n?/g, '\n');
   if (text.includes('\0')) {
     throw unreadable(
       'That file is not a spreadsheet that can be read. Save it as CSV UTF-8 or XLSX',
