@@ -1,7 +1,7 @@
 import { compareText } from '../common/lists';
 import type { Member } from '../members/schema';
 import type { Pnm } from '../pnms/schema';
-import { holdersAmong, inPlay, sharedCounts, type People } from './people';
+import { forEachSharer, holdersAmong, inPlay, type People } from './people';
 import { isMatch, jaccard } from './score';
 import { traitsOf } from './traits';
 
@@ -20,15 +20,19 @@ const SAME_TOTAL = 1e-9;
 
 function standing(member: Member, pnms: readonly Pnm[]): RankedActive {
   const mine = traitsOf(member);
-  const scored: { pnm: Pnm; score: number }[] = [];
+  // Scores are few small fractions, so sorting them is far less work than sorting the PNMs.
+  const byScore = new Map<number, Pnm[]>();
   let totalScore = 0;
-  for (const [pnm, count] of sharedCounts(member, pnms)) {
-    const theirs = traitsOf(pnm);
+  forEachSharer(member, pnms, (count, theirs, pnm) => {
     const score = jaccard(count, mine, theirs);
     totalScore += score;
-    if (isMatch(count, mine, theirs)) scored.push({ pnm, score });
-  }
-  const matched = scored.sort((a, b) => b.score - a.score).map(({ pnm }) => pnm);
+    if (!isMatch(count, mine, theirs)) return;
+    const equals = byScore.get(score);
+    if (equals) equals.push(pnm);
+    else byScore.set(score, [pnm]);
+  });
+  const tiers = [...byScore].sort(([a], [b]) => b - a).map(([, equals]) => equals);
+  const matched = ([] as Pnm[]).concat(...tiers);
   const shared = [...mine.interests]
     .map(([key, name]) => ({ name, holders: holdersAmong(pnms).get(key)?.length ?? 0 }))
     .filter(({ holders }) => holders > 0)

@@ -3,7 +3,7 @@ import { isCut } from '../chapters/stages';
 import type { Rsvp, RushEvent } from '../events/schema';
 import { isCurrent, type Member } from '../members/schema';
 import type { Pnm } from '../pnms/schema';
-import { cachedPerObject, traitsOf, type Person } from './traits';
+import { cachedPerObject, traitsOf, type Person, type Traits } from './traits';
 
 /** Pass the same arrays from call to call: what is worked out from them is kept. */
 export interface People {
@@ -52,33 +52,44 @@ export function peopleAt(event: RushEvent, chapter: People & EventLists): EventP
   };
 }
 
-type Holders<Holder> = ReadonlyMap<string, readonly Holder[]>;
-
-const indexOf = cachedPerObject((people: readonly Person[]): Holders<Person> => {
-  const holders = new Map<string, Person[]>();
-  for (const person of people) {
+/** The places in the list of those who have each interest, by its key. */
+const placesAmong = cachedPerObject((people: readonly Person[]) => {
+  const places = new Map<string, number[]>();
+  people.forEach((person, place) => {
     for (const key of traitsOf(person).interests.keys()) {
-      const others = holders.get(key);
-      if (others) others.push(person);
-      else holders.set(key, [person]);
+      const others = places.get(key);
+      if (others) others.push(place);
+      else places.set(key, [place]);
     }
-  }
-  return holders;
+  });
+  return places;
 });
+
+const holdersOf = cachedPerObject(
+  (people: readonly Person[]): ReadonlyMap<string, readonly unknown[]> =>
+    new Map(
+      Array.from(placesAmong(people), ([key, places]) => [key, places.map((at) => people[at])]),
+    ),
+);
 
 /** Who among these people has each interest, by its key. */
 export const holdersAmong = <Holder extends Person>(people: readonly Holder[]) =>
-  indexOf(people) as Holders<Holder>;
+  holdersOf(people) as ReadonlyMap<string, readonly Holder[]>;
 
-/** How many interests the person shares with each of those who share any. */
-export function sharedCounts<Other extends Person>(
+const traitsAmong = cachedPerObject((people: readonly Person[]) => people.map(traitsOf));
+
+/** Visits, in their order, those who share any interest with the person, and says how many. */
+export function forEachSharer<Other extends Person>(
   person: Person,
   others: readonly Other[],
-): Map<Other, number> {
-  const holders = holdersAmong(others);
-  const counts = new Map<Other, number>();
+  visit: (sharedCount: number, traits: Traits, other: Other) => void,
+): void {
+  const [places, traits] = [placesAmong(others), traitsAmong(others)];
+  const counts = new Uint16Array(others.length);
   for (const key of traitsOf(person).interests.keys()) {
-    for (const other of holders.get(key) ?? []) counts.set(other, (counts.get(other) ?? 0) + 1);
+    for (const place of places.get(key) ?? []) counts[place] = (counts[place] ?? 0) + 1;
   }
-  return counts;
+  counts.forEach((count, place) => {
+    if (count > 0) visit(count, traits[place] as Traits, others[place] as Other);
+  });
 }

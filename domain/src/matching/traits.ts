@@ -29,8 +29,8 @@ export function cachedPerObject<Source extends object, Result>(
 ): (source: Source) => Result {
   const results = new WeakMap<Source, Result>();
   return (source) => {
-    const result = results.get(source) ?? compute(source);
-    results.set(source, result);
+    let result = results.get(source);
+    if (result === undefined) results.set(source, (result = compute(source)));
     return result;
   };
 }

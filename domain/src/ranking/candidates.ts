@@ -1,6 +1,6 @@
 import type { Attendance } from '../attendance/schema';
 import { groupBy } from '../common/lists';
-import { inPlay, sharedCounts } from '../matching/people';
+import { forEachSharer, inPlay } from '../matching/people';
 import { jaccard } from '../matching/score';
 import { traitsOf } from '../matching/traits';
 import type { Member } from '../members/schema';
@@ -34,10 +34,13 @@ export interface RankerInput {
 /** The mean of the PNM's three best scores with members who list interests. */
 function interestMatch(pnm: Pnm, members: readonly Member[]): number | null {
   if (pnm.interests.length === 0 || members.length === 0) return null;
-  const best = [...sharedCounts(pnm, members)]
-    .map(([member, count]) => jaccard(count, traitsOf(pnm), traitsOf(member)))
-    .sort((a, b) => b - a)
-    .slice(0, BEST_MATCHES);
+  const mine = traitsOf(pnm);
+  let best: number[] = [];
+  forEachSharer(pnm, members, (count, theirs) => {
+    const score = jaccard(count, mine, theirs);
+    if (score > (best[BEST_MATCHES - 1] ?? 0))
+      best = [...best, score].sort((a, b) => b - a).slice(0, BEST_MATCHES);
+  });
   return best.reduce((sum, score) => sum + score, 0) / Math.min(BEST_MATCHES, members.length);
 }
 
@@ -60,9 +63,9 @@ export function rankerInput(
       eventsAttended: checkIns.get(pnm.id)?.length ?? 0,
       interestMatch: interestMatch(pnm, listing),
     })),
-    ratings: notes.flatMap(({ authorId, pnmId, rating }) =>
-      rating ? { raterId: authorId, pnmId, stars: rating } : [],
-    ),
+    ratings: notes
+      .filter(({ rating }) => rating)
+      .map(({ authorId, pnmId, rating }) => ({ raterId: authorId, pnmId, stars: rating ?? 0 })),
     eventsHeld: new Set(attendance.map(({ eventId }) => eventId)).size,
   };
 }

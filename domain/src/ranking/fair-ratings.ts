@@ -10,50 +10,58 @@ export interface FairRating {
   raters: number;
 }
 
-export const mean = (values: readonly number[], extraZeros = 0): number =>
-  values.reduce((sum, value) => sum + value, 0) / (values.length + extraZeros);
+export const mean = (values: readonly number[]): number =>
+  values.reduce((sum, value) => sum + value, 0) / values.length;
+
+/** A PNM or a rater: how far they stand from the chapter's mean, and the other side of each say. */
+interface Party {
+  offset: number;
+  totalStars: number;
+  others: Party[];
+}
+
+const newParty = (): Party => ({ offset: 0, totalStars: 0, others: [] });
 
 /** One member has one say on a PNM, however many notes they write. */
-const onePerRater = (ratings: readonly Rating[]): Rating[] =>
-  [...groupBy(ratings, ({ raterId, pnmId }) => `${raterId} ${pnmId}`).values()].flatMap((own) =>
-    own[0] ? { ...own[0], stars: mean(own.map(({ stars }) => stars)) } : [],
-  );
+function partiesTo(ratings: readonly Rating[]) {
+  const pnms = new Map<string, Party>();
+  const raters = new Map<string, Party>();
+  let [says, totalStars] = [0, 0];
+  for (const [pnmId, received] of groupBy(ratings, ({ pnmId }) => pnmId)) {
+    const pnm = newParty();
+    pnms.set(pnmId, pnm);
+    for (const [raterId, own] of groupBy(received, ({ raterId }) => raterId)) {
+      const rater = raters.get(raterId) ?? newParty();
+      raters.set(raterId, rater);
+      const stars = mean(own.map(({ stars }) => stars));
+      pnm.others.push(rater);
+      rater.others.push(pnm);
+      pnm.totalStars += stars;
+      rater.totalStars += stars;
+      totalStars += stars;
+      says += 1;
+    }
+  }
+  return { pnms, raters, overall: totalStars / says };
+}
 
 /**
  * Explains each rating as the chapter's mean, plus the PNM's standing, plus the rater's generosity,
  * estimating the last two in turn. Unrated PNMs are left out.
  */
-export function fairRatings(given: readonly Rating[]): Map<string, FairRating> {
-  const ratings = onePerRater(given);
-  const overall = mean(ratings.map(({ stars }) => stars));
-  const [byPnm, byRater] = [
-    groupBy(ratings, ({ pnmId }) => pnmId),
-    groupBy(ratings, ({ raterId }) => raterId),
-  ];
-
-  const offsets = (
-    groups: Map<string, Rating[]>,
-    explained: (rating: Rating) => number | undefined,
-  ) =>
-    new Map(
-      [...groups].map(([id, own]) => [
-        id,
-        mean(
-          own.map((rating) => rating.stars - overall - (explained(rating) ?? 0)),
-          PRIOR_RATINGS,
-        ),
-      ]),
-    );
-
-  let standing = new Map<string, number>();
+export function fairRatings(ratings: readonly Rating[]): Map<string, FairRating> {
+  const { pnms, raters, overall } = partiesTo(ratings);
+  const inTurn = [...raters.values(), ...pnms.values()];
   for (let round = 0; round < ROUNDS; round++) {
-    const generosity = offsets(byRater, ({ pnmId }) => standing.get(pnmId));
-    standing = offsets(byPnm, ({ raterId }) => generosity.get(raterId));
+    for (const party of inTurn) {
+      const explained = party.others.reduce((sum, { offset }) => sum + overall + offset, 0);
+      party.offset = (party.totalStars - explained) / (party.others.length + PRIOR_RATINGS);
+    }
   }
   return new Map(
-    [...byPnm].map(([id, own]) => [
+    Array.from(pnms, ([id, { offset, others }]) => [
       id,
-      { stars: Math.min(5, Math.max(1, overall + (standing.get(id) ?? 0))), raters: own.length },
+      { stars: Math.min(5, Math.max(1, overall + offset)), raters: others.length },
     ]),
   );
 }

@@ -12,6 +12,7 @@ import { chat } from './011-chat';
 import { bids } from './012-bids';
 import { identities } from './013-identities';
 import { notifications } from './014-notifications';
+import { noteAuthors } from './015-note-authors';
 import type { Migration } from './parts';
 
 export const migrations: Record<string, Migration> = {
@@ -29,4 +30,5 @@ export const migrations: Record<string, Migration> = {
   '012-bids': bids,
   '013-identities': identities,
   '014-notifications': notifications,
+  '015-note-authors': noteAuthors,
 };

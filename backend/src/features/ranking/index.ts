@@ -10,7 +10,7 @@ import { requirePnm, requirePnms } from '../pnms/queries';
 import { modelSummariser } from './model';
 
 export const ranking: Feature = {
-  routes(api, { settings, log }) {
+  routes(api, { settings, log, listings }) {
     const summarise = modelSummariser(settings.environment, () =>
       log.warn('The model at AI_BASE_URL gave no summary'),
     );
@@ -18,7 +18,7 @@ export const ranking: Feature = {
     api.read(sortPnms, async ({ store, body: { weights, pnmIds } }) => {
       const pnms = pnmIds
         ? await requirePnms(store, pnmIds)
-        : (await store.list('pnms')).filter((pnm) => !isCut(pnm));
+        : (await listings.read(store, 'pnms')).filter((pnm) => !isCut(pnm));
       if (pnms.length > MAX_RANKED) throw invalid('pnmIds', TOO_MANY_TO_RANK);
       const notes = await store.db
         .selectFrom('notes')
@@ -28,7 +28,7 @@ export const ranking: Feature = {
       return rankCandidates(
         rankerInput(pnms, {
           notes,
-          members: await store.list('members'),
+          members: await listings.read(store, 'members'),
           attendance: await store.list('attendance'),
         }),
         weights,
@@ -41,11 +41,12 @@ export const ranking: Feature = {
           tx,
           ranks.map(({ pnmId }) => pnmId),
         );
+        const standsFor = new Map(
+          ranked.flatMap(({ id, formerIds }) => [id, ...formerIds].map((sent) => [sent, id])),
+        );
+        // Reversed, so that the first of two ranks for a merged PNM wins.
         const placings = new Map(
-          ranked.map(({ id, formerIds }) => [
-            id,
-            ranks.find(({ pnmId }) => pnmId === id || formerIds.includes(pnmId)),
-          ]),
+          [...ranks].reverse().map((placing) => [standsFor.get(placing.pnmId), placing]),
         );
         // Ranks from different sorts can't be compared, so those outside this one are cleared.
         await tx.update('pnms', {}, (pnm) => {
