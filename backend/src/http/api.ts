@@ -1,5 +1,6 @@
 import {
   CURSOR_HEADER,
+  MEMBER_HEADER,
   type AnswerOf,
   type Endpoint,
   type InputOf,
@@ -25,8 +26,6 @@ import type {
   WriteHandler,
 } from './handlers';
 import { nameOf, readInput, receiptKey, type RawCall } from './input';
-
-export const MEMBER_HEADER = 'x-member-id';
 
 interface SignedCall extends RawCall {
   sessionId: string;

@@ -8,7 +8,7 @@ export type User = z.infer<typeof user>;
 export const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokens>;
 
-export const typedPassword = z
+const typedPassword = z
   .string('Password is required')
   .min(1, 'Password is required')
   .max(200, 'A password can have at most 200 characters');

@@ -47,3 +47,6 @@ export const clientId = z
 
 /** On the reply to a write: the cursor at which the change is in the caller's data. */
 export const CURSOR_HEADER = 'x-cursor';
+
+/** Names the membership that a call is meant for, so that it can't land in another. */
+export const MEMBER_HEADER = 'x-member-id';

@@ -11,7 +11,6 @@ export const bidEvent = z.object({
   byMemberId: z.string(),
   at: z.string(),
 });
-export type BidEvent = z.infer<typeof bidEvent>;
 
 export const bidCollections = { bidEvents: collection('bid move', bidEvent) };
 

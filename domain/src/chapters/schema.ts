@@ -3,7 +3,7 @@ import { requiredLine } from '../common/fields';
 import { interestMerge } from '../interests/schema';
 import { collection } from '../sync/collection';
 
-export const ORG_TYPES = ['fraternity', 'sorority'] as const;
+const ORG_TYPES = ['fraternity', 'sorority'] as const;
 
 export const chapter = z.object({
   id: z.string(),

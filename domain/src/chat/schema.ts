@@ -40,7 +40,6 @@ export const channelRead = z.object({
   memberId: z.string(),
   position: z.number(),
 });
-export type ChannelRead = z.infer<typeof channelRead>;
 
 export const chatCollections = {
   channels: collection('channel', channel, ({ kind }) => (kind === 'execs' ? EXECS : EVERYONE)),

@@ -14,7 +14,7 @@ export interface ProfileField {
   schema: z.ZodType;
 }
 
-export const answerText = (answer: Answer): string => [answer].flat().join(', ');
+const answerText = (answer: Answer): string => [answer].flat().join(', ');
 
 const one = (schema: z.ZodType) => z.preprocess(answerText, schema);
 const many = (schema: z.ZodType) =>

@@ -14,7 +14,7 @@ export const FIELD_TYPES = [
 export type FieldType = (typeof FIELD_TYPES)[number];
 
 export const MAX_FIELDS = 50;
-export const MAX_OPTIONS = 50;
+const MAX_OPTIONS = 50;
 export const MAX_RESPONSES = 5000;
 
 const formField = z.object({
@@ -61,7 +61,7 @@ export const formCollections = {
 export const hasOptions = (type: FieldType): boolean =>
   type === 'choice' || type === 'multi-choice';
 
-export const newField = z
+const newField = z
   .object({
     key: z
       .string('A key is required')

@@ -1,10 +1,10 @@
 import { Refusal } from '../api/refusal';
 
 export const MAX_PLAN_PNMS = 1000;
-export const MAX_PLAN_ACTIVES = 500;
+const MAX_PLAN_ACTIVES = 500;
 export const MAX_ROTATIONS = 12;
 /** A plan is one row in each phone's cache, where an entry has to stay under 1 MB. */
-export const MAX_PAIRS = 6000;
+const MAX_PAIRS = 6000;
 
 const tooLarge = (message: string) => new Refusal(400, 'plan_too_large', message);
 

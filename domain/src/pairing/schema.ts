@@ -13,7 +13,7 @@ export type Pair = z.infer<typeof pair>;
 const draftPair = pair.extend({ locked: z.boolean() });
 export type DraftPair = z.infer<typeof draftPair>;
 
-export const FACES = ['new', 'familiar'] as const;
+const FACES = ['new', 'familiar'] as const;
 
 const planSettings = z.object({
   rotations: z.number(),
@@ -24,7 +24,7 @@ const planSettings = z.object({
 });
 export type PlanSettings = z.infer<typeof planSettings>;
 
-export const plan = z.object({
+const plan = z.object({
   settings: planSettings,
   /** The most PNMs that an active has in a rotation, whether chosen or worked out. */
   limit: z.number(),
@@ -37,7 +37,7 @@ export const plan = z.object({
 export type Plan = z.infer<typeof plan>;
 
 /** The plan that execs work on. It has its event's id. */
-export const pairingDraft = plan.extend({
+const pairingDraft = plan.extend({
   id: z.string(),
   eventId: z.string(),
   /** Rises with each change, so that a plan solved from an older draft is never saved. */

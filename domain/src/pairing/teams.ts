@@ -18,7 +18,7 @@ export function ringsIn({ plan, teams }: Problem): Ring[] {
 export const routeFrom = (ring: Ring, start: number, rotations: number): string[] =>
   [...ring.slice(start), ...ring.slice(0, start)].slice(0, rotations);
 
-export const MAX_TEAMS = 250;
+const MAX_TEAMS = 250;
 
 export function checkTeam(team: BumpTeam, teams: readonly BumpTeam[]): void {
   const others = teams.filter(({ id }) => id !== team.id);

@@ -48,7 +48,7 @@ export const pnm = z.object({
 export type Pnm = z.infer<typeof pnm>;
 export type Detail = Pnm['details'][number];
 
-export const stageChange = z.object({
+const stageChange = z.object({
   id: z.string(),
   pnmId: z.string(),
   fromStage: z.string(),

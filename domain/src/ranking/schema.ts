@@ -10,7 +10,7 @@ const WEIGHT_MESSAGE = 'A weight is a number from 0 to 1,000';
 const weight = z.number(WEIGHT_MESSAGE).min(0, WEIGHT_MESSAGE).max(1000, WEIGHT_MESSAGE).default(0);
 
 /** Only their proportions matter. */
-export const weights = z
+const weights = z
   .object({ rating: weight, attendance: weight, gpa: weight, interestMatch: weight })
   .refine((given) => Object.values(given).some(Boolean), 'Give at least one criterion some weight');
 export type Weights = z.output<typeof weights>;
@@ -29,4 +29,3 @@ export const placing = z.object({
 export type Placing = z.output<typeof placing>;
 
 export const summary = z.object({ text: z.string(), madeBy: z.enum(['built-in', 'model']) });
-export type Summary = z.infer<typeof summary>;

@@ -4,7 +4,7 @@ import { change } from './delta';
 
 export const SOCKET_PATH = '/ws';
 
-export const LIVE_EVENTS = [
+const LIVE_EVENTS = [
   'message.new',
   'task.updated',
   'vote.closed',

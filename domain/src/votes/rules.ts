@@ -11,8 +11,7 @@ export function outcomeOf(
   return yes * 100 >= passPercent * (yes + no) ? 'pass' : 'fail';
 }
 
-export const isDue = ({ closesAt }: Vote, now: string): boolean =>
-  closesAt !== null && closesAt <= now;
+const isDue = ({ closesAt }: Vote, now: string): boolean => closesAt !== null && closesAt <= now;
 
 export const takesBallots = (vote: Vote, now: string): boolean =>
   vote.status === 'open' && !isDue(vote, now);

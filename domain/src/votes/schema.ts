@@ -3,7 +3,7 @@ import { instant, ownId, ref, refs } from '../common/fields';
 import { collection, onlyFor } from '../sync/collection';
 
 export const CHOICES = ['yes', 'no', 'abstain'] as const;
-export const MAX_VOTE_PNMS = 500;
+const MAX_VOTE_PNMS = 500;
 export const DEFAULT_PASS_PERCENT = 66;
 
 const purpose = z.enum(['cut', 'select'], 'Purpose must be cut or select');
@@ -47,8 +47,7 @@ export const ballot = z.object({
   choice,
   castAt: z.string(),
 });
-export type Ballot = z.infer<typeof ballot>;
-export type Choice = Ballot['choice'];
+export type Choice = z.infer<typeof ballot>['choice'];
 
 export const voteCollections = {
   votes: collection('vote', vote),

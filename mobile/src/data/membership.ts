@@ -1,3 +1,4 @@
+import { MEMBER_HEADER } from '@chapter/domain/api/endpoint';
 import * as z from 'zod';
 import type { Auth } from './auth';
 import { createCache } from './cache';
@@ -30,7 +31,7 @@ interface MembershipParts {
 export function createMembership(parts: MembershipParts) {
   const { platform, store, auth, memberId, storage } = parts;
   const lifetime = createLifetime(platform.clock);
-  const headers = { 'x-member-id': memberId };
+  const headers = { [MEMBER_HEADER]: memberId };
   const context: Context = {
     platform,
     lifetime,

@@ -123,4 +123,3 @@ export function createDevice(
   };
   return device;
 }
-export type Device = ReturnType<typeof createDevice>;
