@@ -1,5 +1,7 @@
 import type { Cue } from './cues';
 import { nameEnd } from './find-name';
+import { hometownAt } from './hometown';
+import { interestBeforeCueAt, majorBeforeCueAt, majorsAt, minorEndAt } from './named-after';
 import { splitName } from './names';
 import {
   interestAt,
@@ -21,7 +23,6 @@ import {
   runEnd,
   take,
   textOf,
-  type Match,
   type Span,
 } from './sentence';
 
@@ -32,44 +33,6 @@ export interface Found {
   /** The positions just after an interest, where a list of them may go on. */
   afterInterest: Set<number>;
   asides: Span[];
-}
-
-const isMajorWord = (line: Line, at: number) =>
-  follows(line.words, at) && /^majors?$/.test(line.words[at]?.key ?? '');
-
-/** One major, or two joined by "and" or a slash. */
-function majorsAt(line: Line, at: number): Match<string> | null {
-  const first = majorAt(line, at);
-  if (!first) return null;
-  const joined = follows(line.words, first.end) && line.words[first.end]?.key === 'and';
-  const second = joined ? majorAt(line, first.end + 1) : null;
-  return second
-    ? { value: `${first.value.name} and ${second.value.name}`, end: second.end }
-    : { value: first.value.name, end: first.end };
-}
-
-/** "econ major", or "puppetry major" where that is the whole clause. */
-function majorBeforeCueAt(line: Line, at: number): Match<string> | null {
-  const { words } = line;
-  const opensClause = at > 0 && (words[at]?.gap !== 'space' || isFiller(words[at - 1]));
-  const listed = majorsAt(line, at);
-  if (listed) {
-    const cue = listed.end + Number(words[listed.end]?.key === 'double');
-    if (isMajorWord(line, cue)) return { value: listed.value, end: cue + 1 };
-  }
-  if (!opensClause || !isPlain(words, at)) return null;
-  const end = runEnd(words, at, (next) => isPlain(words, next), 2);
-  const isLabel =
-    follows(words, end + 1) && !cueAt(words, end + 1) && words[end + 1]?.key !== 'and';
-  if (!isMajorWord(line, end) || isLabel || (end > at + 1 && majorAt(line, at + 1))) return null;
-  return { value: titleCased(textOf(words, at, end)), end: end + 1 };
-}
-
-function hometownAt(line: Line, at: number): Match<string> | null {
-  const known = knownPlaceAt(line, at);
-  const withState = townWithStateAt(line, at);
-  if (withState && (!known || withState.end >= known.end)) return withState;
-  return known ?? (majorAt(line, at) || interestAt(line, at) ? null : unlistedAt(line, at));
 }
 
 /** Whether, straight after an interest, the line turns to a major, a hometown or the name. */
@@ -114,11 +77,16 @@ function likedEnd(line: Line, start: number, found: Found): number {
 /** Reads the value after a cue and answers where it ends, or null if there is none. */
 function readValue(line: Line, cue: Exclude<Cue, 'aside'>, at: number, found: Found) {
   if (cue === 'interests') return likedEnd(line, at, found);
-  if (cue === 'hometown' || cue === 'major') {
-    const match =
-      cue === 'major' ? (majorsAt(line, at) ?? unlistedAt(line, at)) : hometownAt(line, at);
-    if (match) found.findings.push({ field: cue, value: match.value });
-    return match?.end ?? null;
+  if (cue === 'hometown') {
+    const town = hometownAt(line, at);
+    if (town) found.findings.push({ field: cue, value: town.value });
+    if (town?.isRough) found.asides.push({ start: at, end: town.end });
+    return town?.end ?? null;
+  }
+  if (cue === 'major') {
+    const major = majorsAt(line, at) ?? unlistedAt(line, at);
+    if (major) found.findings.push({ field: cue, value: major.value });
+    return major?.end ?? null;
   }
   if (!isPlain(line.words, at)) return null;
   const end =
@@ -131,19 +99,38 @@ function readValue(line: Line, cue: Exclude<Cue, 'aside'>, at: number, found: Fo
   return end;
 }
 
-function readCue(line: Line, at: number, found: Found): number | null {
-  const { words } = line;
+/** Reads a value whose cue comes after it, and answers where the cue ends. */
+function readBeforeCue(line: Line, at: number, found: Found): number | null {
   const major = majorBeforeCueAt(line, at);
   if (major) {
     found.findings.push({ field: 'major', value: major.value });
     return major.end;
   }
+  const interest = interestBeforeCueAt(line, at);
+  if (interest) {
+    found.interests.push(interest.value);
+    found.afterInterest.add(interest.end);
+    return interest.end;
+  }
+  const end = minorEndAt(line, at);
+  if (end !== null) found.asides.push({ start: at, end });
+  return end;
+}
+
+function readCue(line: Line, at: number, found: Found): number | null {
+  const { words } = line;
   const cue = cueAt(words, at);
   // In "Maya Love" and "Tom Major" the cue is a last name.
   const isSurname = at === 1 && follows(words, at) && isPlain(words, 0);
   if (!cue || (isSurname && /^(?:love|major|minor|friend)$/.test(words[at]?.key ?? '')))
     return null;
-  if (cue.value === 'aside') {
+  // In "Ava Stone wants to meet Sam Lee" the PNM has been named already.
+  const isSomeoneElse =
+    cue.value === 'name' &&
+    /^(?:this|meet|add)$/.test(words[at]?.key ?? '') &&
+    at > 1 &&
+    [0, 1].every((i) => isPlain(words, i) && isCapitalised(words[i]));
+  if (cue.value === 'aside' || isSomeoneElse) {
     // The cue in "doesn't like golf" or "knows Ava from camp" belongs to the aside.
     const end = runEnd(
       words,
@@ -153,14 +140,15 @@ function readCue(line: Line, at: number, found: Found): number | null {
     found.asides.push({ start: at, end });
     return end;
   }
-  const start = cue.end + Number(/^(?:is|are)$/.test(words[cue.end]?.key ?? ''));
+  const start = cue.end + Number(/^(?:is|are|=)$/.test(words[cue.end]?.text ?? ''));
   return follows(words, start) ? readValue(line, cue.value, start, found) : null;
 }
 
 /** Reads what is announced by a word such as "from", "studying" or "likes". */
 export function takeCued(line: Line, found: Found): void {
   for (let at = 0; at < line.words.length; at++) {
-    const end = isFree(line.words, at) ? readCue(line, at, found) : null;
+    if (!isFree(line.words, at)) continue;
+    const end = readBeforeCue(line, at, found) ?? readCue(line, at, found);
     if (end !== null) take(line.words, at, end);
   }
 }

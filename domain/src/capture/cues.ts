@@ -4,20 +4,26 @@ import { setOf } from './names';
 export type Cue = 'name' | 'firstName' | 'lastName' | 'hometown' | 'major' | 'interests' | 'aside';
 
 const PHRASES: Record<Cue, string> = {
-  name: 'name, full name, named, this is, meet, add',
+  name: 'name, names, full name, named, this is, meet, add, new pnm',
   firstName: 'first name',
   lastName: 'last name, surname',
-  hometown: 'from, hometown, home town, grew up in, lives in, raised in, originally from',
+  hometown:
+    'from, hometown, home town, grew up, lives, live, raised, born and raised, originally from, ' +
+    'hails from, comes from, native of',
   major:
     'major, majors, major in, majors in, majoring, majoring in, double major in, ' +
     'double majoring in, studying, studies, to study',
   interests:
     'likes, like, loves, love, enjoys, enjoy, into, plays, play, played, interests, interest, ' +
-    'interested in, hobbies, hobby, fan of, obsessed with',
+    'interested in, hobbies, hobby, fan of, obsessed with, really into, super into, big into, ' +
+    'really likes, really loves, big fan of, huge fan of',
   aside:
     'not, doesnt, does not, dont, isnt, never, hates, dislikes, knows, met at, met her, met him, ' +
-    'met them, friend, friends with, friends of, roommate, sister, brother, cousin, mom, dad, ' +
-    'went to, goes by, referred, note, notes, minor, minoring, allergic, works at',
+    'met them, friend, friends with, friends of, roommate, roommates, rooming, dating, sister, brother, cousin, mom, dad, ' +
+    'went to, goes by, referred, note, notes, minor, minoring, allergic, works at, transfer from, ' +
+    'transferred, transferring, transfer student from, looks like, seems like, would like, ' +
+    'reminds me, used to, no longer, quit, cant, wont, didnt, mother, father, parents, ' +
+    'girlfriend, boyfriend, uncle, aunt, grandpa, grandma, twin',
 };
 
 let cues: Map<string, Cue> | undefined;
@@ -34,14 +40,20 @@ export function cueCalled(key: string): Cue | undefined {
 /** Words that hold a sentence together and say nothing by themselves. */
 export const FILLERS = setOf(
   'a an and also the is are was has have with she shes he hes they theyre her his their i im my ' +
-    'its who but um uh just met pnm to',
+    'its who but um uh just met pnm to hi hey hello',
 );
 
 /** Words of a remark, which are no part of a name, a town or an unlisted interest. */
 export const REMARKS = setOf(
   'legacy transfer student really very super so pretty kind kinda nice funny cool great shy ' +
     'quiet loud chill friendly outgoing smart tall good fit vibe vibes girl guy maybe seems wants ' +
-    'gpa email phone class of in no needs at on for about by from invite back follow up call text came said asked',
+    'gpa email phone class of in no needs at on for about by from invite back follow up call text came said asked ' +
+    'talked spoke chatted saw okay please tonight today yesterday aka alpha beta gamma kappa sigma theta lambda omega epsilon',
+);
+
+/** Pastimes that nobody is called, beyond those that end in "ing" or "ball". */
+export const NEVER_NAMES = setOf(
+  'golf tennis soccer lacrosse lax hockey rugby hoops gym yoga pilates guitar piano cheer',
 );
 
 /** People's names that are also an interest, a city or a state. */

@@ -1,12 +1,16 @@
-import { ALSO_NAMES } from './cues';
+import { ALSO_NAMES, NEVER_NAMES } from './cues';
 import { isInitial, isParticle, isSecondGivenName, isSuffix, opensDoubleSurname } from './names';
 import { interestAt, knownPlaceAt, majorAt, townWithStateAt, type Line } from './phrases';
 import { follows, isCapitalised, isFree, isPlain, runEnd, type Span } from './sentence';
 
 const LONGEST_NAME = 7;
+/** "Denver Mills" loses to a whole name later in the line, but not to "Mills" alone. */
+const DOUBTFUL = 3.5;
 
 /** Names that are ordinary words too, and count as names only where one is still missing. */
-const SHORT_NAMES = /^(?:an|he|so|to|my|love|major|minor|friend|good|cool|kind|call|back)$/;
+const SHORT_NAMES =
+  /^(?:an|he|her|im|um|no|so|to|my|love|major|minor|friend|good|cool|kind|call|back|smart|guy)$/;
+const SHORT_FIRST_NAMES = /^(?:an|guy|so|my|he|love)$/;
 
 const alsoName = ({ words }: Line, at: number) => ALSO_NAMES.has(words[at]?.key ?? '');
 
@@ -19,6 +23,16 @@ function otherFieldEnd(line: Line, at: number): number | null {
   return end > at ? end : null;
 }
 
+/** In "jake golf" and "jake nursing" the last name is still to come. */
+function isNobodysName(line: Line, at: number): boolean {
+  const word = line.words[at];
+  if (!word || (at > 0 && isCapitalised(word)) || word.key.length < 3) return false;
+  if (NEVER_NAMES.has(word.key) || majorAt(line, at)?.value.isPastime === false) return true;
+  return /...(?:ing|ball)$/.test(word.key) && !!interestAt(line, at);
+}
+
+const isAcronym = (text: string) => /^[A-Z]{2,5}$/.test(text);
+
 function continuesName(line: Line, start: number, at: number): boolean {
   const { words } = line;
   const [before, word] = [words[at - 1], words[at]];
@@ -29,9 +43,10 @@ function continuesName(line: Line, start: number, at: number): boolean {
     const isLastInitial = isInitial(word.text) && !(follows(words, at + 1) && word.text === 'a');
     const isShortName =
       SHORT_NAMES.test(word.key) && !(follows(words, at + 1) && !isCapitalised(word));
-    return isPlain(words, at) || isLastInitial || isShortName;
+    return (isPlain(words, at) && !isNobodysName(line, at)) || isLastInitial || isShortName;
   }
   if (!isPlain(words, at) || isSuffix(before.text)) return false;
+  if (isAcronym(word.text) && /[a-z]/.test(before.text)) return false;
   const expectsMore =
     isParticle(before.text) ||
     (at === start + 2 && (isInitial(before.text) || isSecondGivenName(before.text)));
@@ -89,7 +104,8 @@ function likelihood(line: Line, start: number, end: number): number {
   const opensLine = start === 0;
   if (town?.listed || (isOther && (!opensLine || !isWhole || otherEnd >= end))) return 0;
   if (!isWhole && !opensLine && otherEnd !== null) return 0;
-  if (isTown || isOther) return 1;
+  if (isTown || (isOther && isNobodysName(line, start))) return 1;
+  if (isOther) return DOUBTFUL;
   const capitals = isCapitalised(words[start]) && isCapitalised(words[end - 1]);
   return 2 + (isWhole ? 2 : 0) + (capitals ? 1 : 0) + (opensLine ? 2 : 0);
 }
@@ -100,7 +116,12 @@ export function findName(line: Line): Span | null {
   let best: (Span & { score: number }) | null = null;
   for (let start = 0; start < words.length;) {
     const opensWithShortName =
-      isFree(words, start) && start === 0 && words[0]?.key === 'an' && isPlain(words, 1);
+      start === 0 &&
+      isFree(words, 0) &&
+      SHORT_FIRST_NAMES.test(words[0]?.key ?? '') &&
+      follows(words, 1) &&
+      isPlain(words, 1) &&
+      (words[0]?.key === 'an' || (isCapitalised(words[1]) && nameEnd(line, 1) === 2));
     if (!isPlain(words, start) && !opensWithShortName) {
       start++;
       continue;
@@ -109,7 +130,9 @@ export function findName(line: Line): Span | null {
     const score = likelihood(line, start, end);
     if (score > (best?.score ?? 0)) best = { start, end, score };
     start =
-      score > 1 ? end : (otherFieldEnd(line, start) ?? townWithStateAt(line, start)?.end ?? end);
+      score > 1 && score !== DOUBTFUL
+        ? end
+        : (otherFieldEnd(line, start) ?? townWithStateAt(line, start)?.end ?? end);
   }
   return best;
 }

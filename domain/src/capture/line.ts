@@ -1,4 +1,3 @@
-import { tidyLine, tidyText } from '../common/fields';
 import { keptAsDetail, uniqueDetails } from '../duplicates/conflicts';
 import { knownInterest, readInterests } from '../interests/reader';
 import type { InterestMerge } from '../interests/schema';
@@ -8,6 +7,7 @@ import { findName } from './find-name';
 import { splitName } from './names';
 import { takePatterns } from './patterns';
 import type { Line } from './phrases';
+import { isContactCard, plainLine } from './plain-line';
 import { blankReading, LEFTOVER_LABEL, type Finding, type Reading } from './reading';
 import { sentenceOf, take, textOf } from './sentence';
 import type { Vocabulary } from './suggestions';
@@ -23,15 +23,6 @@ export interface LineOptions {
   /** Lets the chapter's own hometowns, majors and interests be known without a cue. */
   vocabulary?: Vocabulary;
 }
-
-/** Pasted cells and lines become clauses, except a first and last name in cells of their own. */
-const onOneLine = (text: string) =>
-  tidyLine(
-    tidyText(text)
-      .normalize('NFC')
-      .replace(/^([\p{L}'’-]+)\t(?=\p{L})/u, '$1 ')
-      .replace(/[\t\n\r]+/g, ' ; '),
-  );
 
 function takeName(line: Line, found: Found): void {
   const isNamed = found.findings.some(
@@ -76,7 +67,7 @@ function readingOf(findings: Finding[]): Reading {
  */
 export function readLine(text: string, { now, merges = [], vocabulary }: LineOptions): Reading {
   const { findings, rest } = takePatterns(
-    onOneLine(text.slice(0, MAX_LINE)),
+    plainLine(text.slice(0, MAX_LINE)),
     new Date(now).getFullYear(),
   );
   const line = { words: sentenceOf(rest), vocabulary };
@@ -103,7 +94,7 @@ export function readLine(text: string, { now, merges = [], vocabulary }: LineOpt
 /** Whether pasted text is a list of people, for the import, and not one person's contact card. */
 export function isSeveralPeople(text: string, options: LineOptions): boolean {
   const rows = text.split(/[\r\n]+/, 20).filter((row) => row.trim());
-  if (rows.length < 2) return false;
+  if (rows.length < 2 || isContactCard(text)) return false;
   if (rows.every((row) => row.includes('\t')) || text.length > MAX_LINE) return true;
   const { length: named } = rows.filter((row) => readLine(row, options).lastName);
   return named > rows.length / 2;

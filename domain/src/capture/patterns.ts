@@ -9,7 +9,7 @@ const GAP = ' ; ';
 const LETTER = 'a-zÀ-ÖØ-ɏ';
 const START = String.raw`(?<![${LETTER}\d])`;
 const END = String.raw`(?![${LETTER}\d])`;
-const IS = String.raw`(?: ?[:=] ?| is | )`;
+const IS = String.raw`(?: ?[:=] ?| is | [-–;] |\] | )`;
 const APOSTROPHE = `['‘’]`;
 const NOT_A_DECIMAL = String.raw`(?![.,]\d(?!\d\d))`;
 // Foreign numbers vary in length, so "2031" ends one only once it has eleven digits.
@@ -21,6 +21,9 @@ const PHONE_LABEL = label('(?:phone|cell|mobile|tel)(?: number| ?#)?|number');
 const SPOKEN_DOMAIN = String.raw` at [\w-]{1,40}(?:(?: dot |\.)[\w-]{1,40}){0,3}(?: dot |\.)(?:edu|com|org|net|io|co|us|me|ca|uk)`;
 const HANDLE = String.raw`[\w.-]{0,39}\w`;
 const SCALE = String.raw`(?: ?(?:/|out of) ?4(?:\.0{1,2})?)?`;
+
+const UNIT = String.raw` ?(?:/ ?(?:5|10)|out of (?:5|10)|%|(?:miles?|hours?|hrs?|years?|yrs?|feet|ft|stars?|handicap)\b)`;
+const RELATIVE = String.raw`(?:mom|mother|dad|father|parent|guardian)(?:${APOSTROPHE}?s)?(?: (?:phone|cell|mobile|number|e-?mail))?|emergency contact`;
 
 const NETWORKS = new Map([
   ['ig', 'Instagram'],
@@ -72,8 +75,12 @@ const PATTERNS: [source: string, read: Reader][] = [
     (value) => ({ label: 'Link', value }),
   ],
   [
-    String.raw`${START}(instagram|insta|ig|snapchat|snap|tiktok|twitter|venmo|vsco|linkedin)(?: handle)?(?: ?: ?| is |(?= ?@) ?)(@?${HANDLE})`,
+    String.raw`${START}(instagram|insta|ig|snapchat|snap|tiktok|twitter|venmo|vsco|linkedin)(?: handle)?(?: ?: ?| is |(?= ?@) ?| (?=[a-z]{1,39}[._\d]\w))(@?${HANDLE})`,
     handle,
+  ],
+  [
+    String.raw`${START}(${RELATIVE})${IS}([\w.+-]{1,64}@[\w.-]{0,188}\w|(?:\+?1[ .-]?)?\(?\d{3}\)?[ .-]?\d{3}[ .-]?\d{4})${END}`,
+    (whose, value) => ({ label: whose.charAt(0).toUpperCase() + whose.slice(1), value }),
   ],
   [
     String.raw`${label(EMAIL_LABEL)}${START}(?:mailto:)?([${LETTER}\d][${LETTER}\d._%+'-]{0,63}@(?:[${LETTER}\d.-]{0,188}[${LETTER}\d])?)`,
@@ -88,20 +95,24 @@ const PATTERNS: [source: string, read: Reader][] = [
     spokenEmail,
   ],
   [String.raw`${START}(insta|ig|snap) (?!and\b)(${HANDLE})`, handle],
+  [
+    String.raw`${START}(sat|act)(?: score)?${IS}(\d{4}|[1-3]\d)${END}`,
+    (test, value) => ({ label: test.toUpperCase(), value }),
+  ],
   [String.raw`${START}(@${HANDLE})`, (value) => ({ label: 'Handle', value })],
   [
     String.raw`${PHONE_LABEL}${START}(\+[2-9]\d{0,14}(?:[ -]${NOT_A_YEAR}\(?\d{1,10}\)?(?!\d)${NOT_A_DECIMAL}){0,5})`,
     field('phone'),
   ],
   [
-    String.raw`${PHONE_LABEL}${START}((?:(?<![#.]|pnm |\d,)\+?1[ .-]?)?(?:\(\d{3}\)|\d{3})[ .‑–-]{0,3}\d{3}[ .‑–-]{0,3}\d{4}(?: ?(?:x|ext\.?) ?\d{1,5})?)${END}`,
+    String.raw`${PHONE_LABEL}${START}((?:(?<![#.]|pnm |\d,)\+?1[ .-]?)?(?:\(\d{3}\)|\d{3})[ ./‑–-]{0,3}\d{3}[ .‑–-]{0,3}\d{4}(?: ?(?:x|ext\.?) ?\d{1,5})?)${END}`,
     field('phone'),
   ],
   [
     String.raw`(?:${START}(?:(?:pnm|rush)(?: number| no\.?| id)?|number)${IS}?(?:# ?)?|# ?)([a-z]?-?\d{1,6}[a-z]?)${END}(?!-\d)`,
     field('pnmNumber'),
   ],
-  [String.raw`^(\d{1,3})[.,]?(?= (?!gpa)[${LETTER}])`, field('pnmNumber')],
+  [String.raw`^(\d{1,3})(?:,|(?<=\d{3})\.)?(?= (?!gpa)[${LETTER}])`, field('pnmNumber')],
   [String.raw`${START}(\d[.,]\d{1,6})${SCALE} ?gpa${END}`, anyGpa],
   [
     String.raw`${START}gpa(?: of |${IS})?(?:an? )?(-?\d{1,3}(?:[.,]\d{1,6})?)${SCALE}${END}`,
@@ -115,7 +126,7 @@ const PATTERNS: [source: string, read: Reader][] = [
   [String.raw`${START}${APOSTROPHE}(\d{2})${END}`, anyYear],
   [String.raw`${START}(?<!\d[./-])(20\d{2})(?: grad)?${END}`, likelyYear],
   [String.raw`${START}(\d{2})${APOSTROPHE}${END}`, likelyYear],
-  [String.raw`${START}(?<!\d\.)([0-5][.,]\d{1,6})${SCALE}${END}(?!\.\d)`, anyGpa],
+  [String.raw`${START}(?<!\d\.|\$)([0-5][.,]\d{1,6})${SCALE}${END}(?!\.\d|${UNIT})`, anyGpa],
   // A phone number that is short, long or still being typed.
   [
     String.raw`${PHONE_LABEL}${START}((?:\+1 ?)?(?:\(\d{3}\) ?\d{0,4}|\d{3}[ .-]\d{1,4}|\d{6,15})(?:[ .-]\d{1,5})?)${END}`,

@@ -23,6 +23,7 @@ export interface Line {
 }
 
 const LONGEST_TOWN = 4;
+const PART_OF_STATE = /^(?:(?:north|south)?(?:east|west)?(?:ern)?|upstate|central|middle|coastal)$/;
 
 export const titleCased = (text: string): string =>
   text.replace(/\S+/g, (word, at: number) =>
@@ -80,7 +81,9 @@ export function townWithStateAt({ words }: Line, at: number): Town | null {
     // "West Virginia" is a state, not a town called West.
     if (state && (listed || (plain && !found && !stateCalled(keyOf(words, at, state.end))))) {
       const town = city ?? titleCased(textOf(words, at, end));
-      found = { value: `${town}, ${state.value.code}`, end: state.end, listed };
+      const { code, name } = state.value;
+      const value = PART_OF_STATE.test(key) ? `${town} ${name}` : `${town}, ${code}`;
+      found = { value, end: state.end, listed };
     }
   }
   return found;
@@ -90,11 +93,11 @@ export function townWithStateAt({ words }: Line, at: number): Town | null {
 export const knownPlaceAt = ({ words, vocabulary }: Line, at: number): Match<string> | null =>
   phraseAt(words, at, (key) => {
     const state = stateCalled(key);
-    const isState = key.length > 2 || words[at]?.text === state?.code;
+    const isState = key.length > 3 || words[at]?.text === state?.code;
     return vocabulary?.hometowns.get(key) ?? cityCalled(key) ?? (isState ? state?.name : null);
   });
 
-/** A place after "from" or a major after "studying" that no table lists. */
+/** A major after "studying" that no table lists. */
 export function unlistedAt(line: Line, at: number): Match<string> | null {
   const { words } = line;
   if (!isPlain(words, at)) return null;

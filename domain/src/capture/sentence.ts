@@ -42,7 +42,8 @@ export function sentenceOf(text: string): Sentence {
     }
     const ends = /[.!?]$/.test(token) && !keepsItsDot(token);
     const word = token.replace(ends ? /[.!?]{1,3}$/ : /:$/, '');
-    const key = /^[&+/]$/.test(word) ? 'and' : wordsOf(word).join(' ');
+    // The mark that colours an emoji would pass for a letter's accent.
+    const key = /^[&+/]$/.test(word) ? 'and' : wordsOf(word.replace(/\ufe0f/g, '')).join(' ');
     words.push({ text: word, key, gap, taken: false });
     gap = ends ? 'stop' : 'space';
   }
@@ -54,6 +55,10 @@ export const isFree = (words: Sentence, at: number): boolean => words[at]?.taken
 /** Whether the word is free and belongs with the one before it. */
 export const follows = (words: Sentence, at: number, gap: Word['gap'] = 'space'): boolean =>
   isFree(words, at) && words[at]?.gap === gap;
+
+/** The key of a free word that belongs with the one before it, or else nothing. */
+export const keyAfter = (words: Sentence, at: number): string =>
+  follows(words, at) ? (words[at]?.key ?? '') : '';
 
 export const textOf = (words: Sentence, start: number, end: number): string =>
   words

@@ -1,8 +1,11 @@
 import type { Found } from './cued';
 import { cueCalled } from './cues';
+import { majorsAt } from './named-after';
 import { interestAt, knownPlaceAt, majorAt, townWithStateAt, type Line } from './phrases';
 import type { TextField } from './reading';
 import {
+  follows,
+  isCapitalised,
   isFiller,
   isFree,
   isPlain,
@@ -10,6 +13,7 @@ import {
   runEnd,
   take,
   textOf,
+  type Match,
   type Sentence,
   type Span,
 } from './sentence';
@@ -17,23 +21,42 @@ import {
 const LONGEST_UNLISTED_INTEREST = 3;
 
 /** After one of these, the rest of a clause is a remark: "saw her at the gym". */
-const OPENS_REMARK = /^(?:at|on|for|about|by|from|no)$/;
+const OPENS_REMARK =
+  /^(?:at|on|for|about|by|from|no|near|wants|needs|said|asked|came|works|worked|wears|wearing|wore|visited|moved|moving|born|lives)$/;
 
 const has = (found: Found, field: TextField) =>
   found.findings.some((finding) => 'field' in finding && finding.field === field);
 
+/** "Finance and accounting" are both majors, but "finance and music" ends with a pastime. */
+function uncuedMajorAt(line: Line, at: number): Match<string> | null {
+  const [first, both] = [majorAt(line, at), majorsAt(line, at)];
+  if (!first || !both || (first.value.isPastime && interestAt(line, at))) return null;
+  const endsWithPastime = both.end > first.end && majorAt(line, first.end + 1)?.value.isPastime;
+  return endsWithPastime ? { value: first.value.name, end: first.end } : both;
+}
+
+function uncuedPlaceAt(line: Line, at: number): Match<string> | null {
+  const withState = townWithStateAt(line, at);
+  if (withState && (withState.listed || !(interestAt(line, at) || majorAt(line, at))))
+    return withState;
+  const place = knownPlaceAt(line, at);
+  if (!place) return null;
+  // "Georgia Hall" and "Ohio State" only begin with a place.
+  const { words } = line;
+  const goesOn =
+    follows(words, place.end) && isCapitalised(words[place.end]) && isPlain(words, place.end);
+  return goesOn && !interestAt(line, place.end) && !majorAt(line, place.end) ? null : place;
+}
+
 /** Reads the longest hometown, major or interest that starts here, and answers where it ends. */
 function readKnown(line: Line, at: number, found: Found): number | null {
   const interest = interestAt(line, at);
-  const listed = has(found, 'major') ? null : majorAt(line, at);
-  const major = listed && !(listed.value.isPastime && interest) ? listed : null;
-  const withState = townWithStateAt(line, at);
-  const town = withState?.listed || !(interest || listed) ? withState : null;
-  const place = has(found, 'hometown') ? null : (town ?? knownPlaceAt(line, at));
+  const major = has(found, 'major') ? null : uncuedMajorAt(line, at);
+  const place = has(found, 'hometown') ? null : uncuedPlaceAt(line, at);
 
   const end = Math.max(at, ...[interest, major, place].map((match) => match?.end ?? at));
   if (place?.end === end) found.findings.push({ field: 'hometown', value: place.value });
-  else if (major?.end === end) found.findings.push({ field: 'major', value: major.value.name });
+  else if (major?.end === end) found.findings.push({ field: 'major', value: major.value });
   else if (interest) found.interests.push(interest.value);
   return end > at ? end : null;
 }

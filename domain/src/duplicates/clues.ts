@@ -92,7 +92,7 @@ function nearClues(person: Person): Clue[] {
     ...spellingClues(first, last),
     ...givenNames.map((given) => mutual('nickname', `${given}/${last}`)),
     ...[...firstSounds].map((sound) => mutual('sound', `${sound}/${lastSound}`)),
-    ...surnameClues(first, lastWords),
+    ...surnameClues(firstWords[0] ?? first, lastWords),
     ...firstNameClues(firstWords, last),
     ...givenNames.map((given): Clue => ({
       reason: 'initial',

@@ -5,11 +5,12 @@ const SOUNDS = new Map([
   ['z', 's'],
   ['h', ''],
   ['oo', 'u'],
+  ['ae', 'e'],
 ]);
 
 function soundAt(spelling: string): string {
   if (/[ckq]/.test(spelling)) return 'k';
-  return SOUNDS.get(spelling) ?? (/^(?:[ae]i|[aou]e)$/.test(spelling) ? spelling.charAt(0) : 'i');
+  return SOUNDS.get(spelling) ?? (/^(?:[ae]i|[ou]e)$/.test(spelling) ? spelling.charAt(0) : 'i');
 }
 
 /**
