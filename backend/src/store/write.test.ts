@@ -86,3 +86,27 @@ test('after a demotion a repeat still answers, and its clientId opens nothing el
   expect((await exec.send('DELETE', `/pnms/${body.id}`, { clientId: 'made' })).status).toBe(409);
   expect(await admin.get('/pnms')).toHaveLength(1);
 });
+
+test('a write goes by the session and role as they are now, not as the last write found them', async () => {
+  const { admin, active, addPnm } = await server.newChapter();
+  const other = await server.newChapter();
+  const note = async (pnm) =>
+    (await active.send('POST', '/notes', { pnmId: pnm.id, rating: 4 })).status;
+  const add = async () =>
+    (await active.send('POST', '/pnms', { firstName: 'A', lastName: 'B' })).status;
+  const [ours, theirs] = [await addPnm(), await other.addPnm()];
+
+  expect([await note(ours), await add()]).toEqual([200, 403]);
+  await admin.patch(`/members/${active.id}`, { role: 'exec' });
+  expect(await add()).toBe(200);
+  await admin.patch(`/members/${active.id}`, { role: 'active' });
+  expect([await add(), await note(ours)]).toEqual([403, 200]);
+
+  await admin.delete(`/members/${active.id}`);
+  await active.post('/chapters/join', { inviteCode: other.chapter.inviteCode });
+  expect([await note(theirs), await note(ours), await note(theirs)]).toEqual([200, 404, 200]);
+
+  await active.post('/auth/logout', { refreshToken: active.refreshToken });
+  expect((await active.send('POST', '/notes', {})).status).toBe(401);
+  expect(await note(theirs)).toBe(401);
+});

@@ -31,6 +31,14 @@ test('two people importing one file at once create nobody twice', async () => {
   expect(await admin.get('/pnms')).toHaveLength(6);
 });
 
+test('nor do they in a chapter with more PNMs than the file has rows', async () => {
+  const { admin, exec } = await server.newChapter();
+  await importFile(admin, ROSTER);
+  const short = 'Name\nNoor Haddad';
+  await Promise.all([importFile(admin, short), importFile(exec, short)]);
+  expect(await admin.get('/pnms')).toHaveLength(7);
+});
+
 test('a retry with the same clientId does not add a chosen namesake again', async () => {
   const { admin, addPnm } = await server.newChapter();
   await addPnm();
