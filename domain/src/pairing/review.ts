@@ -32,7 +32,7 @@ export function explainPairs<Kind extends Pair>(
     const [pnm, member] = [pnms.get(pair.pnmId), members.get(pair.memberId)];
     if (!pnm || !member) return [];
     const ground = commonGroundOf(pnm, member);
-    return [{ ...pair, pnm, member, ground, reason: reasonFrom(ground) }];
+    return [{ pnm, member, ground, reason: reasonFrom(ground), ...pair }];
   });
 }
 

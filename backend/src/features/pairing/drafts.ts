@@ -1,4 +1,6 @@
 import { conflict } from '@chapter/domain/api/refusal';
+import { chunked } from '@chapter/domain/common/lists';
+import { mapInSteps, withoutPause, type Steps } from '@chapter/domain/common/steps';
 import { inPlay, type People } from '@chapter/domain/matching/people';
 import { explainPairs, unpairedIn } from '@chapter/domain/pairing/review';
 import type { DontPair, PairingDraft, Plan, ReviewedDraft } from '@chapter/domain/pairing/schema';
@@ -14,6 +16,7 @@ declare module '../../db/tables' {
 }
 
 const UNDO_STEPS = 20;
+const PAIRS_PER_STEP = 200;
 
 export interface Desk extends People {
   draft: PairingDraft;
@@ -33,13 +36,18 @@ async function deskFor(store: Reader, stored: PairingDraft): Promise<Desk> {
 export const openDraft = async (store: Reader, eventId: string): Promise<Desk> =>
   deskFor(store, await store.get('pairingDrafts', eventId));
 
-export async function reviewDraft(store: Reader, eventId: string): Promise<ReviewedDraft> {
-  const desk = await openDraft(store, eventId);
-  const pairs = explainPairs(desk.draft.pairs, desk).map(
-    ({ pnm, member, ground: { score, shared }, ...pair }) => ({ ...pair, score, shared }),
+export function* reviewOf(desk: Desk): Steps<ReviewedDraft> {
+  const pairs = yield* mapInSteps(chunked(desk.draft.pairs, PAIRS_PER_STEP), (some) =>
+    explainPairs(some, desk).map(({ rotation, pnmId, memberId, locked, reason, ground }) => {
+      const { score, shared } = ground;
+      return { rotation, pnmId, memberId, locked, reason, score, shared };
+    }),
   );
-  return { ...desk.draft, pairs, unpaired: unpairedIn(desk.draft, desk.dontPairs) };
+  return { ...desk.draft, pairs: pairs.flat(), unpaired: unpairedIn(desk.draft, desk.dontPairs) };
 }
+
+export const reviewDraft = async (store: Reader, eventId: string): Promise<ReviewedDraft> =>
+  withoutPause(reviewOf(await openDraft(store, eventId)));
 
 export const forgetHistory = (tx: Writer, eventId: string) =>
   tx.db

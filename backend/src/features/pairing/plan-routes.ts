@@ -19,11 +19,12 @@ import { changePeople, startPlan } from '@chapter/domain/pairing/setup';
 import { planAsTable } from '@chapter/domain/pairing/share';
 import { MEDIA_TYPES } from '@chapter/domain/spreadsheets/schema';
 import type { Api } from '../../http/api';
-import { theId, theRow } from '../../http/handlers';
+import { theId, theRow, type TaskCall } from '../../http/handlers';
+import { paced } from '../../paced';
 import type { Writer } from '../../store/writer';
 import { requireMembers } from '../members/queries';
 import { requirePnms } from '../pnms/queries';
-import { openDraft, reviewDraft, saveDraft, undoDraft, type Desk } from './drafts';
+import { openDraft, reviewDraft, reviewOf, saveDraft, undoDraft, type Desk } from './drafts';
 import { readProblem } from './problems';
 import { Solver, type Job } from './solver';
 
@@ -31,20 +32,22 @@ function solvingRoutes(api: Api): void {
   const solver = new Solver();
   api.app.addHook('onClose', () => solver.stop());
 
-  /** Solves between the read and the write, so that no transaction waits for it. */
-  async function solved(
+  /** Solves before the write and explains after it, so that no transaction waits for either. */
+  async function solve(
     kind: Job['kind'],
-    eventId: string,
+    { params: { id }, read, write }: TaskCall<typeof makePlan> | TaskCall<typeof repairPlan>,
     { problem, basedOn }: Awaited<ReturnType<typeof readProblem>>,
   ) {
     const plan = { ...problem.plan, pairs: await solver.run({ kind, problem }) };
-    return {
-      apply: ({ tx }: { tx: Writer }) => saveDraft(tx, eventId, plan, basedOn),
-      answer: reviewDraft,
-    };
+    await write({
+      apply: ({ tx }: { tx: Writer }) => saveDraft(tx, id, plan, basedOn),
+      answer: async () => ({ id }),
+    });
+    return paced(reviewOf(await read((store) => openDraft(store, id))));
   }
 
-  api.task(makePlan, async ({ params, body, read, write }) => {
+  api.task(makePlan, async (call) => {
+    const { params, body, read } = call;
     const work = await read(async (store) => {
       await requireMembers(store, body.memberIds);
       const named = body.pnmIds && (await requirePnms(store, body.pnmIds));
@@ -53,17 +56,18 @@ function solvingRoutes(api: Api): void {
         startPlan({ ...body, pnmIds }, listed, earlier),
       );
     });
-    return write(await solved('solve', params.id, work));
+    return solve('solve', call, work);
   });
 
-  api.task(repairPlan, async ({ params, body, read, write }) => {
+  api.task(repairPlan, async (call) => {
+    const { params, body, read } = call;
     const work = await read((store) =>
       readProblem(store, params.id, ({ earlier, ...rolls }) => {
         if (!earlier) throw notFound('pairing plan');
         return changePeople(earlier, body, rolls);
       }),
     );
-    return write(await solved('repair', params.id, work));
+    return solve('repair', call, work);
   });
 }
 
