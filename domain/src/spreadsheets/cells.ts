@@ -27,13 +27,16 @@ const DATE = /^(?:(\d{4})-\d\d-\d\d\b.*|(?:\d\d?\/){1,2}(\d{4}))$/;
 const UNWRAP: Partial<Record<ValueField, (cell: string) => string>> = {
   pnmNumber: (cell) => plainDigits(withoutExponent(cell)),
   email: (cell) => cell.replace(/^mailto:/i, '').replace(/^[^<]*<([^<>]+)>$/, '$1'),
-  phone: (cell) => plainDigits(cell.replace(/^(?:'|tel:)/i, '')),
+  phone: (cell) => plainDigits(cell.replace(/^(?:'|tel:)| ?\(?(?:cell|mobile)\)?$/gi, '')),
   gradYear: (cell) =>
     plainDigits(cell)
       .replace(TERM, '')
       .replace(DATE, '$1$2')
       .replace(/^(\d)[ .’'](\d{3})$/, '$1$2'),
-  gpa: (cell) => withoutExponent(cell).replace(/ ?(?:\/|out of) ?4(?:[.,]0+)?$/i, ''),
+  gpa: (cell) =>
+    withoutExponent(cell)
+      .replace(/ ?\(?(?:uw|unweighted)\)?$/i, '')
+      .replace(/ ?(?:\/|out of) ?4(?:[.,]0+)?$/i, ''),
 };
 
 export type CellReading<Field extends ValueField> = { value: Pnm[Field] } | { problem: string };

@@ -1,8 +1,15 @@
 import { fold } from '../common/fold';
 import { exportMapping } from './export';
-import { guessNames, guessTarget, isWholeName } from './guess';
-import { isAboutSomethingElse, isBlankHeader, isStateHeader, meaningsOf } from './headers';
-import { looksLike, mostly } from './shapes';
+import { guessTarget } from './guess';
+import {
+  isAboutSomethingElse,
+  isBlankHeader,
+  isStateHeader,
+  meaningsOf,
+  referrerHeaders,
+} from './headers';
+import { guessNames, isWholeName } from './name-columns';
+import { isClassStanding, looksLike, mostly } from './shapes';
 import { valuesIn, type Table } from './table';
 import { isRepeatable, type Target } from './targets';
 import { isWholeLine } from './typed-lines';
@@ -17,8 +24,12 @@ const NAME_TARGETS: Target[] = ['fullName', 'firstName', 'lastName'];
 
 /** Every field that a column could be, by its header where the values don't contradict it. */
 function claimsOf(column: number, header: string, cells: string[], stages: Set<string>): Claim[] {
-  const fits = (target: Target) =>
-    target === 'stage' ? mostly(cells, (cell) => stages.has(fold(cell))) : looksLike(target, cells);
+  function fits(target: Target) {
+    if (target === 'stage') return mostly(cells, (cell) => stages.has(fold(cell)));
+    // Asked for their year, some answer 2030 and some Freshman.
+    const isEvidence = (cell: string) => target !== 'gradYear' || !isClassStanding(cell);
+    return looksLike(target, cells.filter(isEvidence));
+  }
   const meanings = meaningsOf(header);
   const claims = meanings
     .filter(({ target, needsProof, strength }) => {
@@ -37,11 +48,17 @@ function claimsOf(column: number, header: string, cells: string[], stages: Set<s
 }
 
 /** "Name" beside "Last name" is the first name, and "Preferred name" yields to a full name. */
-function settleNames(mapping: Target[], sample: Table): void {
+function settleNames(mapping: Target[], headers: readonly string[], sample: Table): void {
   const [full = -1, first = -1, last = -1] = NAME_TARGETS.map((name) => mapping.indexOf(name));
-  if (full < 0 || first >= 0 === last >= 0) return;
+  if (full < 0 || (first >= 0 && last >= 0)) return;
   const isWhole = mostly(valuesIn(sample, full), isWholeName);
-  if (isWhole) mapping[Math.max(first, last)] = 'detail';
+  if (first < 0 && last < 0) {
+    // A "Name" that is merged over two columns leaves the second with no header, or the same.
+    const next = full + 1;
+    const isSpanned = mapping[next] === 'detail' && ['', headers[full]].includes(headers[next]);
+    const names = isSpanned && !isWhole ? guessNames(sample, [full, next]) : new Map();
+    if (names.size === 2) for (const [column, target] of names) mapping[column] = target;
+  } else if (isWhole) mapping[Math.max(first, last)] = 'detail';
   else mapping[full] = first < 0 ? 'firstName' : 'lastName';
 }
 
@@ -63,8 +80,13 @@ export function recogniseColumns(
 
   const mapping = headers.map((): Target => 'detail');
   const stageKeys = new Set(stages.map(fold));
+  const referrers = referrerHeaders(headers);
   const claims = headers
-    .flatMap((header, column) => claimsOf(column, header, valuesIn(sample, column), stageKeys))
+    .flatMap((header, column) =>
+      referrers.includes(header)
+        ? []
+        : claimsOf(column, header, valuesIn(sample, column), stageKeys),
+    )
     .sort((a, b) => b.strength - a.strength);
   for (const { column, target } of claims) {
     const isFree = !mapping.includes(target) || (isRepeatable(target) && target !== 'hometown');
@@ -88,6 +110,6 @@ export function recogniseColumns(
     );
     for (const [column, target] of guessNames(sample, free)) mapping[column] = target;
   }
-  settleNames(mapping, sample);
+  settleNames(mapping, headers, sample);
   return mapping;
 }

@@ -9,8 +9,10 @@ import { readInterests } from '../interests/reader';
 import * as fields from '../pnms/fields';
 import type { Detail, Pnm } from '../pnms/schema';
 import { isPlaceholder, readCell, readTags, type CellReading } from './cells';
-import { isWholeName } from './guess';
+import { familiarity } from './common-names';
+import { saysLastNameFirst } from './headers';
 import type { Layout } from './layout';
+import { isWholeName } from './name-columns';
 import { isClassStanding } from './shapes';
 import { columnLetter, type TableRow } from './table';
 import { TARGET_LABELS, VALUE_FIELDS, type Target, type ValueField } from './targets';
@@ -44,14 +46,20 @@ function nameFrom(firstName: string, lastName: string): Name {
   return isSameSplit ? recased : { firstName, lastName };
 }
 
-function readName(cell: (target: Target) => string, isExport: boolean): Name {
-  if (isExport) return { firstName: cell('firstName'), lastName: cell('lastName') };
+/** Under "Name (last, first)" some type "Stone Ava" and some "Ava Stone", so the words decide. */
+function splitEitherWay(whole: string): Name {
+  const [usual, reversed] = [splitName(whole), splitName(whole.replace(/ (?=\S+$)/, ', '))];
+  return !whole.includes(',') && familiarity(reversed) > familiarity(usual) ? reversed : usual;
+}
+
+function readName(cell: (target: Target) => string, { layout, split }: Context): Name {
+  if (layout.isExport) return { firstName: cell('firstName'), lastName: cell('lastName') };
   const part = (target: Target) => tidyLine(cell(target)).replace(NO_NAME, '');
   const [first, last] = [part('firstName'), part('lastName')];
   if (first && last) return nameFrom(first, last);
   // Someone who typed their whole name into one box of two.
   const whole = part('fullName') || (isWholeName(first) ? first : '');
-  return whole ? splitName(whole.slice(0, LONGEST_LABEL)) : { firstName: first, lastName: last };
+  return whole ? split(whole.slice(0, LONGEST_LABEL)) : { firstName: first, lastName: last };
 }
 
 function keepDetail(entry: Entry, label: string, typed: string): void {
@@ -80,10 +88,12 @@ function remembering<Value>(read: (text: string) => Value): (text: string) => Va
 
 /** Gives the reader of one table's rows. */
 export function entryReader(layout: Layout, chapter: Chapter, now: string) {
+  const nameHeader = layout.headers[layout.mapping.indexOf('fullName')] ?? '';
   const context: Context = {
     layout,
     chapter,
     now,
+    split: saysLastNameFirst(nameHeader) ? splitEitherWay : splitName,
     fieldReaders: VALUE_FIELDS.map((field) => [
       field,
       remembering((text) => readCell(field, text)),
@@ -97,15 +107,14 @@ interface Context {
   layout: Layout;
   chapter: Chapter;
   now: string;
+  split(wholeName: string): Name;
   fieldReaders: [ValueField, (text: string) => CellReading<ValueField>][];
   interestsIn(text: string): string[];
 }
 
 /** A value that its field refuses becomes a detail, so nothing typed is lost. */
-function readEntry(
-  { cells }: TableRow,
-  { layout, chapter, now, fieldReaders, interestsIn }: Context,
-): Entry {
+function readEntry({ cells }: TableRow, context: Context): Entry {
+  const { layout, chapter, now, fieldReaders, interestsIn } = context;
   const filled = cells.flatMap((text, column) => (text ? { text, column } : []));
   const byTarget = groupBy(filled, ({ column }) => layout.mapping[column]);
   const textsOf = (target: Target) => (byTarget.get(target) ?? []).map(({ text }) => text);
@@ -119,7 +128,7 @@ function readEntry(
       .join(', ') ||
     (inLine.get(target) ?? '');
 
-  const { firstName, lastName } = readName(cell, layout.isExport);
+  const { firstName, lastName } = readName(cell, context);
   const entry: Entry = {
     firstName,
     lastName,

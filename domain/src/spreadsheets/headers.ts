@@ -86,7 +86,7 @@ const PLAIN: [Target, RegExp, number][] = [
     'interests',
     only(
       '(?:(?:favorite|personal|other|main|top) )?(?:(?:interests?|hobby|hobbies|activities|' +
-        'passions|sports|extracurriculars?) ?)+(?:number )?\\d*|sports played|likes|into|(?:like to )?for fun',
+        'passions|sports?|clubs|extracurriculars?) ?)+(?:number )?\\d*|sports played|likes|into|(?:like to )?for fun',
     ),
     4,
   ],
@@ -159,6 +159,21 @@ export function meaningsOf(header: string): Meaning[] {
     ([target, , strength]): Meaning => ({ target, strength, needsProof: true }),
   );
   return [...plain, ...hinted].sort((a, b) => b.strength - a.strength);
+}
+
+export const saysLastNameFirst = (header: string): boolean =>
+  /\blast\b.*\bfirst\b/.test(wordsOf(header));
+
+const ABOUT_THE_PNM = anyWord(THE_PERSON);
+const ABOUT_THE_WRITER = anyWord('your');
+
+/** On a form that asks for "Your name" and "PNM name", the headers about whoever filled it in. */
+export function referrerHeaders(headers: readonly string[]): string[] {
+  const naming = headers.filter((header) => meaningsOf(header)[0]?.target.endsWith('Name'));
+  const isAboutPnm = (header: string) => ABOUT_THE_PNM.test(wordsOf(header));
+  const isAboutWriter = (header: string) =>
+    ABOUT_THE_WRITER.test(wordsOf(header)) && !isAboutPnm(header);
+  return naming.some(isAboutPnm) && naming.some(isAboutWriter) ? headers.filter(isAboutWriter) : [];
 }
 
 export const isStateHeader = (header: string): boolean =>

@@ -7,7 +7,7 @@ import { exportMapping } from './export';
 import { guessTarget } from './guess';
 import { meaningsOf } from './headers';
 import type { ImportOptions } from './schema';
-import { isContact } from './shapes';
+import { isContact, looksLike } from './shapes';
 import {
   MAX_COLUMNS,
   MAX_ROWS,
@@ -61,8 +61,13 @@ function headerScore(row: TableRow, below: Table): number {
   if (cells.some(isContact) || (isHeading(row) && meanings.length === 0)) return 0;
   // A lone cell over several columns is a title, even if it says "PNMs".
   if (cells.length === 1 && below.every((other) => other.cells.length > 2)) return 0;
-  const named = meanings.map(({ target, needsProof }) => {
-    if (/Name$|^pnmNumber$/.test(target)) return 2;
+  const named = cells.map((cell, column) => {
+    const [meaning] = meaningsOf(cell);
+    if (!meaning) return 0;
+    const { target, needsProof, strength } = meaning;
+    // "No" over numbers is a header, but elsewhere it is someone's answer.
+    const isSure = strength === 4 || looksLike(target, valuesIn(below, column));
+    if (target.endsWith('Name') || (target === 'pnmNumber' && isSure)) return 2;
     return needsProof ? 0.5 : 1;
   });
   // Words above emails, phones or numbers are a header in any language.

@@ -192,3 +192,21 @@ test('a short sheet meets the same people in a large chapter as in a small one',
   ]);
   expect(plan(lines, [...stored, ...strangers]).rows).toEqual(rows);
 });
+
+test('under a header that asks for the last name first, each name is read as it was typed', () => {
+  const { pnms } = plan(['Name (last, first)', 'Walker Emma', 'Noah Chen', 'Stone, Ava']);
+  expect(pnms.map(({ lastName }) => lastName)).toEqual(['Walker', 'Chen', 'Stone']);
+});
+
+test('a year among class standings, and a remark after a phone or a GPA, are read', () => {
+  const { pnms } = plan([
+    'Name|Class year|Phone|GPA',
+    'Ava Stone|2030|202-555-0101 (cell)|3.9 UW',
+    'Mia Cho|Soph',
+    'Kai Ng|Freshman',
+  ]);
+  expect(pnms.slice(0, 2)).toMatchObject([
+    { gradYear: 2030, phone: '202-555-0101', gpa: 3.9 },
+    { gradYear: null, details: [{ label: 'Year', value: 'Soph' }] },
+  ]);
+});

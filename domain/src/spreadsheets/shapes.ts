@@ -14,7 +14,7 @@ const [readsAsEmail, readsAsPhone, readsAsYear] = [
 const isText = (cell: string) => /\p{L}/u.test(cell) && !/^(?:yes|y|n|x|true|false)$/i.test(cell);
 
 export const isClassStanding = (cell: string): boolean =>
-  /^(?:freshman|freshmen|sophomore|junior|senior|transfer|(?:first|second|\d\w\w)[ -]year)$/i.test(
+  /^(?:fresh(?:m[ae]n)?|frosh|soph(?:omore)?|junior|senior|transfer|(?:first|second|\d\w\w)[ -]year)$/i.test(
     cell,
   );
 

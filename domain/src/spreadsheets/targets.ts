@@ -45,6 +45,14 @@ export const retarget = (mapping: readonly Target[], column: number, target: Tar
     return current === target && !isRepeatable(target) ? 'detail' : current;
   });
 
+const OTHER_NAME: Partial<Record<Target, Target>> = {
+  firstName: 'lastName',
+  lastName: 'firstName',
+};
+
+export const withNamesSwapped = (mapping: readonly Target[]): Target[] =>
+  mapping.map((target) => OTHER_NAME[target] ?? target);
+
 export const identifiesPeople = (mapping: readonly Target[]): boolean =>
   (['fullName', 'line', 'pnmNumber'] as const).some((target) => mapping.includes(target)) ||
   (mapping.includes('firstName') && mapping.includes('lastName'));
