@@ -14,6 +14,13 @@ async function paste(page, text) {
   await button(page, 'Preview').click();
 }
 
+/** Holds requests back until it is opened. */
+function gate() {
+  let open;
+  const opened = new Promise((resolve) => (open = resolve));
+  return { open, hold: (route) => opened.then(() => route.continue()) };
+}
+
 test('a workbook is imported, joins an expected list and is undone', async ({ chapter, open }) => {
   const event = await chapter.addEvent();
   const page = await open(chapter.exec, 'import');
@@ -130,4 +137,31 @@ test('a preview of 5,000 rows draws only those in view', async ({ chapter, open 
   await chooseFile(page, 'big.csv', Buffer.from(['First,Last', ...rows].join('\n')));
   await expect(button(page, 'New: 5,000')).toBeVisible({ timeout: 60_000 });
   expect(await button(page, /Row \d+/).count()).toBeLessThan(100);
+});
+
+test('names with no header can be swapped, and the import shows each step', async ({
+  chapter,
+  open,
+}) => {
+  const page = await open(chapter.exec, 'import');
+  const [saving, fetching] = [gate(), gate()];
+  // With no socket, the new rows have to come by a request, which can be held back.
+  await page.routeWebSocket('**/ws', () => undefined);
+  await page.reload();
+  await paste(page, 'Oyelaran\tTobi\nWhitfield\tDelphine');
+  await button(page, 'Swap first and last').click();
+  await expect(button(page, /^Tobi Oyelaran/)).toBeVisible();
+
+  await page.route('**/pnms/import?*', saving.hold);
+  await page.route('**/sync?*', fetching.hold);
+  await button(page, 'Import 2 rows').click();
+  await expect(page.getByText('Sending and saving 2 rows')).toBeVisible();
+  await expect(page.getByText('Step 2 of 3')).toBeVisible();
+
+  saving.open();
+  await expect(page.getByText('Step 3 of 3')).toBeVisible();
+  expect(await chapter.admin.get('/pnms')).toHaveLength(2);
+
+  fetching.open();
+  await expect(page.getByText('Imported 2 rows')).toBeVisible();
 });

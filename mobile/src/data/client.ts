@@ -17,7 +17,10 @@ import { createViewSelector } from './view';
 const SETTLE_MS = 4000;
 
 /** Pass the same `clientId` when the user tries again, and a lost reply can't make two rows. */
-export type CallOptions = Pick<Call, 'timeoutMs' | 'clientId'>;
+export interface CallOptions extends Pick<Call, 'timeoutMs' | 'clientId'> {
+  /** Told once the backend has answered, while its changes may still be on their way here. */
+  onAnswered?(): void;
+}
 
 type BodyOf<E extends Endpoint> = CallOf<E>['body'];
 
@@ -50,16 +53,21 @@ export function createClient(platform: Platform) {
     return session.auth()?.send ?? http;
   }
 
-  async function request<Answer>(endpoint: Endpoint, parts: Call, read: Reader<Answer>) {
+  async function request<Answer>(
+    endpoint: Endpoint,
+    parts: Call & CallOptions,
+    read: Reader<Answer>,
+  ) {
     const open = session.membership();
     const isWrite = endpoint.method !== 'GET' && endpoint.access !== 'public';
     const clientId = parts.clientId ?? (isWrite ? platform.newId() : undefined);
     const { answer, cursor } = await senderFor(endpoint)(endpoint, { ...parts, clientId }, read);
+    parts.onAnswered?.();
     if (open && cursor) await atMost(platform.clock, SETTLE_MS, open.reach(cursor));
     return answer;
   }
 
-  const answerOf = <E extends Endpoint>(endpoint: E, parts: Call) =>
+  const answerOf = <E extends Endpoint>(endpoint: E, parts: Call & CallOptions) =>
     request(endpoint, parts, asJson(endpoint.answer)) as Promise<AnswerOf<E>>;
 
   /** Needs a connection. Throws a Refusal or an OfflineError. */

@@ -13,6 +13,7 @@ import { Notice } from '@/ui/Notice';
 import { Page } from '@/ui/Page';
 import { Segmented } from '@/ui/Segmented';
 import { ColumnMapping } from './ColumnMapping';
+import { ImportProgress, type ImportStep } from './ImportProgress';
 import { PreviewNotices } from './PreviewNotices';
 import { ReportList } from './ReportList';
 import { RowChoices } from './RowChoices';
@@ -30,21 +31,21 @@ export function ImportPreview({ source, eventId, onCancel, onImported }: ImportP
   const event = useRow('events', eventId);
   const [view, setView] = useState<'rows' | 'columns'>('rows');
   const [openRow, setOpenRow] = useState<number>();
-  const [isImporting, setImporting] = useState(false);
+  const [step, setStep] = useState<ImportStep>();
   const [failure, setFailure] = useState<string>();
   const { report, error, isStale } = draft;
   const header = { title: 'Import', subtitle: source.name };
   useDiscardGuard('text' in source || Object.keys(draft.options).length > 0);
 
   async function commit() {
-    setImporting(true);
+    setStep('saving');
     setFailure(undefined);
     try {
-      onImported(await draft.commit(event?.id));
+      onImported(await draft.commit(event?.id, () => setStep('fetching')));
       haptic('success');
     } catch (refused) {
       setFailure(messageOf(refused));
-      setImporting(false);
+      setStep(undefined);
     }
   }
 
@@ -64,10 +65,10 @@ export function ImportPreview({ source, eventId, onCancel, onImported }: ImportP
   }
 
   const people = report.rows.length - report.skipped;
-  if (isImporting) {
+  if (step) {
     return (
       <Page {...header}>
-        <Loading message={`Importing ${plural(people, 'row')}…`} />
+        <ImportProgress step={step} checked={report.rows.length} saved={people} />
       </Page>
     );
   }

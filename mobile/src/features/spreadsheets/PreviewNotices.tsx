@@ -4,7 +4,11 @@ import {
   settlingConflicts,
 } from '@chapter/domain/spreadsheets/choices';
 import type { ImportReport } from '@chapter/domain/spreadsheets/schema';
-import { identifiesPeople, TARGET_LABELS } from '@chapter/domain/spreadsheets/targets';
+import {
+  identifiesPeople,
+  TARGET_LABELS,
+  withNamesSwapped,
+} from '@chapter/domain/spreadsheets/targets';
 import { formatCount, joinFacts, plural } from '@/ui/format';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
@@ -29,6 +33,8 @@ export function PreviewNotices({ draft, report, eventTitle, onShowColumns }: Pre
   const addable = addingUnanswered(rows);
   const settle = (winner: 'stored' | 'incoming') => () =>
     draft.choose(settlingConflicts(rows, draft.options.choices ?? [], winner));
+  const swapNames = () =>
+    draft.relayout({ sheet: report.sheet, headerRow: null, mapping: withNamesSwapped(mapping) });
 
   if (rows.length > 0 && !identifiesPeople(mapping)) {
     return (
@@ -54,6 +60,13 @@ export function PreviewNotices({ draft, report, eventTitle, onShowColumns }: Pre
         lines={3}
         onPress={onShowColumns}
       />
+      {report.headerRow === null && fields.has('firstName') && fields.has('lastName') ? (
+        <Notice
+          title="Are the names the right way round?"
+          message="With no header row, which column holds first names is a guess."
+          actions={[{ label: 'Swap first and last', onPress: swapNames }]}
+        />
+      ) : null}
       {eventTitle ? (
         <Notice message={`Everyone imported will be expected at ${eventTitle}.`} />
       ) : null}

@@ -70,8 +70,11 @@ export function useImport(source: Source) {
         ...current,
         choices: withChoices(current.choices ?? [], choices),
       })),
-    commit: (eventId?: string) =>
-      client.upload(importPnms, {}, formOf(source, { ...options, eventId }), { clientId }),
+    commit: (eventId: string | undefined, onAnswered: () => void) =>
+      client.upload(importPnms, {}, formOf(source, { ...options, eventId }), {
+        clientId,
+        onAnswered,
+      }),
   };
 }
 
