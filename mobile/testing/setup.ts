@@ -20,7 +20,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 // Nothing is laid out under jest, and FlashList draws no rows into a list with no size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

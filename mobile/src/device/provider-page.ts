@@ -1,4 +1,3 @@
-import { parse } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 export const returnTo: 'phone' | 'web' = 'phone';
@@ -6,5 +5,5 @@ export const returnTo: 'phone' | 'web' = 'phone';
 /** Shows a sign-in provider's page. Gives the code it returns with, or null if it was closed. */
 export async function visitProvider(url: string): Promise<string | null> {
   const result = await openAuthSessionAsync(url, 'chapterrecruitment://social');
-  return (result.type === 'success' && parse(result.url).queryParams?.code?.toString()) || null;
+  return result.type === 'success' ? new URL(result.url).searchParams.get('code') : null;
 }

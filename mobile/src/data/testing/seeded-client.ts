@@ -7,6 +7,7 @@ import { createClient } from '../client';
 import { ignore } from '../timing';
 import { memoryStorage, memoryTokenStore } from './memory';
 import { MY_ID, sampleChapter, sampleId, sampleMember } from './samples';
+import { FIXED_TOKENS } from './sign-in-stand-in';
 
 export interface SeenCall {
   method: string;
@@ -74,7 +75,7 @@ export async function seededClient(seed: Seed = {}) {
   });
   await client.start();
   if (seed.phase !== 'signedOut') {
-    await client.adoptTokens({ accessToken: 'access', refreshToken: 'refresh' });
+    await client.adoptTokens(FIXED_TOKENS);
     await client.refresh();
   }
   return Object.assign(client, { calls });
