@@ -23,7 +23,9 @@ Settings, as environment variables:
   DATA_DIR      ~/.chapter-recruitment
   DATABASE_URL  A postgres:// URL, to use PostgreSQL in place of SQLite
   PUBLIC_URL    The address that people reach the server at
-  TRUST_PROXY   true, or the addresses of the proxies in front`;
+  TRUST_PROXY   true, or the addresses of the proxies in front
+
+Social sign-in and model summaries have settings too: see docs/hosting.md.`;
 
 const COMMANDS_WITH_ARGUMENT = new Map([
   ['backup', async () => (await import('./commands/backup')).backup],

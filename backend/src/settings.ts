@@ -34,6 +34,22 @@ export function readVariables<Schema extends z.ZodType>(
 
 export const httpUrl = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 
+const proxy = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
+const proxies = z
+  .string()
+  .transform((list) => list.replace(/\s/g, ''))
+  .refine(
+    (list) => list.split(',').every((one) => proxy.safeParse(one).success),
+    'Must be true, or IP addresses and ranges separated by commas',
+  );
+
 const variables = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -45,7 +61,7 @@ const variables = z.object({
   PUBLIC_URL: httpUrl.optional(),
   // "true" trusts private addresses only: trusting every hop would let visitors choose their own.
   TRUST_PROXY: z
-    .union([z.stringbool().transform((on) => on && 'loopback,uniquelocal'), z.string()])
+    .union([z.stringbool().transform((on) => on && 'loopback,uniquelocal'), proxies])
     .default(false),
 });
 

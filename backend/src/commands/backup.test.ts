@@ -71,3 +71,19 @@ test('refuses to overwrite a file, or to restore one that is not a backup', asyn
     (await (await startProcess(settings)).caller(user.accessToken).get('/me')).user.email,
   ).toBe(user.email);
 });
+
+test('names a missing backup or database, and creates nothing', async () => {
+  const settings = { DATA_DIR: scratchFolder() };
+  const file = join(settings.DATA_DIR, 'backup.db');
+  for (const [command, argument, message] of [
+    ['restore', file, 'There is no file at'],
+    ['backup', file, 'There is no database at'],
+    ['reset-password', 'riley@example.edu', 'There is no database at'],
+  ]) {
+    expect(await runCommand(settings, command, argument)).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining(message),
+    });
+  }
+  expect(readdirSync(settings.DATA_DIR)).toEqual([]);
+});

@@ -5,6 +5,7 @@ import { copyTables, tableLayouts } from '../db/copy';
 import { inSnapshot, withDatabase } from '../db/open';
 import type { Db } from '../db/tables';
 import type { Settings } from '../settings';
+import { withExistingDatabase } from './existing-database';
 
 /** A backup is one SQLite file, whichever database it came from. It appears only once whole. */
 export async function writeBackup(source: Db, file: string): Promise<void> {
@@ -25,9 +26,6 @@ export async function writeBackup(source: Db, file: string): Promise<void> {
 }
 
 export async function backup({ database }: Settings, file: string): Promise<string> {
-  if (database.kind === 'sqlite' && !existsSync(database.file)) {
-    throw new Error(`There is no database at ${database.file}. Set DATA_DIR as the server has it`);
-  }
-  await withDatabase(database, (db) => writeBackup(db, file));
+  await withExistingDatabase(database, (db) => writeBackup(db, file));
   return `Backed up to ${file}`;
 }

@@ -1,12 +1,12 @@
-import { withDatabase } from '../db/open';
 import { issueResetCode } from '../features/identities/passwords';
 import type { Settings } from '../settings';
+import { withExistingDatabase } from './existing-database';
 
 export async function resetPassword(
   { database, publicUrl, port }: Settings,
   email: string,
 ): Promise<string> {
-  const code = await withDatabase(database, (db) =>
+  const code = await withExistingDatabase(database, (db) =>
     issueResetCode(db, new Date(), email.trim().toLowerCase()),
   );
   if (!code) throw new Error(`No account has the email ${email}`);

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -62,6 +63,7 @@ async function outdateAccess(db: Db): Promise<void> {
 }
 
 export async function restore({ database, dataDir }: Settings, file: string): Promise<string> {
+  if (!existsSync(file)) throw new Error(`There is no file at ${file}. Nothing was changed`);
   const replaced = join(
     dataDir,
     `before-restore-${new Date().toISOString().replace(/\D/g, '')}.db`,
