@@ -56,7 +56,7 @@ export const deleteForm = endpoint({
 export const submitResponse = endpoint({
   method: 'POST',
   path: '/forms/:id/responses',
-  summary: 'Answer a published form, at most 5 times a minute from one address',
+  summary: 'Answer a published form. One address may send 5 valid answers a minute',
   access: 'public',
   body: newResponse,
   answer: formResponse,
