@@ -110,9 +110,22 @@ function likelihood(line: Line, start: number, end: number): number {
   return 2 + (isWhole ? 2 : 0) + (capitals ? 1 : 0) + (opensLine ? 2 : 0);
 }
 
+/**
+ * Whether the line is one or two words that are best taken as a name. That is nearly all that is typed
+ * at a door, and telling so spares building the index of interests.
+ */
+function isOnlyAName(line: Line): boolean {
+  const { words } = line;
+  if (words.length > 2 || (words.length === 2 && !follows(words, 1))) return false;
+  const isOther = [majorAt, knownPlaceAt].some((read) => read(line, 0)?.end === words.length);
+  const isName = (_: unknown, at: number) => isPlain(words, at) && !isNobodysName(line, at);
+  return words.every(isName) && !isOther && !townWithStateAt(line, 0)?.listed;
+}
+
 /** The words most likely to be the name, which usually but not always opens the line. */
 export function findName(line: Line): Span | null {
   const { words } = line;
+  if (isOnlyAName(line)) return words.length > 0 ? { start: 0, end: words.length } : null;
   let best: (Span & { score: number }) | null = null;
   for (let start = 0; start < words.length;) {
     const opensWithShortName =

@@ -34,7 +34,9 @@ export function sentenceOf(text: string): Sentence {
   const words: Sentence = [];
   let gap = 'stop' as Word['gap'];
   // A slash between words reads as "and", but not in "n/a" or "AC/DC".
-  const spaced = text.replace(/(?<=\p{L}{2})(?<!\bac)\/(?=\p{L}{2})/giu, ' / ');
+  const spaced = !text.includes('/')
+    ? text
+    : text.replace(/(?<=\p{L}{2})(?<!\bac)\/(?=\p{L}{2})/giu, ' / ');
   for (const [token] of spaced.matchAll(/[,;|<>()[\]]|[^\s,;|<>()[\]:]+(?::(?:\d\w*)?)?/g)) {
     if (/^[,;|<>()[\]•·.!?–—-]+$/.test(token)) {
       gap = token === ',' && gap === 'space' ? 'comma' : 'stop';
@@ -115,5 +117,7 @@ export const isCapitalised = (word: Word | undefined): boolean =>
 export function isPlain(words: Sentence, at: number): boolean {
   const word = words[at];
   if (!word || word.taken || isFiller(word) || REMARKS.has(word.key)) return false;
-  return /^["“]?\p{L}[\p{L}\p{M}'‘’ʻ."”-]*$/u.test(word.text) && !cueAt(words, at);
+  const isLetters =
+    /^[a-z]+$/i.test(word.text) || /^["“]?\p{L}[\p{L}\p{M}'‘’ʻ."”-]*$/u.test(word.text);
+  return isLetters && !cueAt(words, at);
 }

@@ -39,13 +39,19 @@ function digitsOf(spoken: string): string {
 
 const IS_A_FIELD = /^(?:\d{10,11}|\d\.\d{1,3}|20[2-4]\d)$/;
 
+function withDigits(text: string): string {
+  return text.replace(SPOKEN_NUMBER, (whole, cue: string | undefined, spoken: string) => {
+    const digits = digitsOf(spoken);
+    const isCued = !!cue && !/^number one$/i.test(whole);
+    return isCued || IS_A_FIELD.test(digits) ? (cue ?? '') + digits : whole;
+  });
+}
+
+const saysANumber = (text: string) =>
+  text.split(/[ ,.-]/).some((word) => VALUES.has(word.toLowerCase()));
+
 /** Writes out what dictation left as words. "Twenty One Pilots" and "two sisters" stay words. */
 export const asWritten = (text: string): string =>
-  text
-    .replace(SPOKEN_NUMBER, (whole, cue: string | undefined, spoken: string) => {
-      const digits = digitsOf(spoken);
-      const isCued = !!cue && !/^number one$/i.test(whole);
-      return isCued || IS_A_FIELD.test(digits) ? (cue ?? '') + digits : whole;
-    })
+  (saysANumber(text) ? withDigits(text) : text)
     .replace(/\b(\d) point (\d)/gi, '$1.$2')
     .replace(/ (?:comma|new line|full stop)(?= |$)/gi, ',');

@@ -31,10 +31,11 @@ function closenessTo(typed: string): (keys: SearchKeys, at: number) => number {
   const opensAlike = (word: string) => openings.includes(word.charAt(0));
   const givenNames = givenNamesFor(typed);
   const slips = typed.length < SHORTEST.twoSlips ? 1 : 2;
+  const isNicknameFor = (name: string) => givenNames.includes(name);
   return (keys, at) => {
     const word = keys.words[at] ?? '';
     if (word.startsWith(typed)) return word === typed ? SCORE.word : SCORE.start;
-    const isNickname = at === 0 && givenNames.some((name) => keys.givenNames.includes(name));
+    const isNickname = at === 0 && keys.givenNames.some(isNicknameFor);
     // Few names open with the same sound, so the rest never have theirs worked out.
     const soundsAlike = opensAlike(word) && (keys.sounds[at] ??= soundOf(word)) === sound;
     if (isNickname || soundsAlike) return SCORE.sound;

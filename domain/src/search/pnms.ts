@@ -66,8 +66,16 @@ function wordScorer(query: string): (keys: SearchKeys) => number {
       (tail) => tail.startsWith(last) && tails[0]?.slice(0, -tail.length).startsWith(first),
     );
 
-  return (keys) =>
-    byWords(keys) || (runsTogether(keys) || runsTogetherTurned(keys) ? SCORE.loose : 0);
+  // Nearly every row fails this, which costs far less than scoring it.
+  const [longest] = terms;
+  const isNicknameFor = (name: string) => longest?.givenNames.includes(name);
+  const couldFit = ({ tails, givenNames }: SearchKeys) =>
+    longest?.number !== null || tails[0]?.includes(longest.text) || givenNames.some(isNicknameFor);
+
+  return (keys) => {
+    if (!couldFit(keys)) return 0;
+    return byWords(keys) || (runsTogether(keys) || runsTogetherTurned(keys) ? SCORE.loose : 0);
+  };
 }
 
 function scorerFor(query: string): (keys: SearchKeys) => number {
