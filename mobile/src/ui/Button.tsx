@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import type { IconName } from './Icon';
 import { radius, size, space, typography, useColors, type Colors } from './theme';
 import { useSingleTap } from './use-single-tap';
+import { useSteady } from './use-steady';
 
 export type ButtonVariant = 'primary' | 'outline' | 'quiet' | 'danger';
 
@@ -37,9 +38,7 @@ function lookOf(variant: ButtonVariant, colors: Colors) {
 
 const spinner = ({ color }: { color: string }) => <ActivityIndicator color={color} aria-hidden />;
 
-export function Button(props: ButtonProps) {
-  const { label, onPress, variant = 'primary', icon, small, grow, loading, disabled } = props;
-  const look = lookOf(variant, useColors());
+export function Button({ onPress, loading, ...look }: ButtonProps) {
   const [pending, setPending] = useState(false);
   const busy = pending || loading;
 
@@ -51,10 +50,17 @@ export function Button(props: ButtonProps) {
     await result.finally(() => setPending(false));
   });
 
+  return <Face {...look} loading={busy} onPress={useSteady(press)} />;
+}
+
+/** Paper's button is slow to draw, so it is drawn again only when it looks different. */
+const Face = memo(function Face(props: ButtonProps) {
+  const { label, onPress, variant = 'primary', icon, small, grow, loading: busy, disabled } = props;
+  const look = lookOf(variant, useColors());
   return (
     <PaperButton
       mode="contained"
-      onPress={press}
+      onPress={onPress}
       // Not Paper's `loading`, whose spinner is a progress bar with no name to a screen reader.
       icon={busy ? spinner : icon}
       disabled={disabled}
@@ -75,7 +81,7 @@ export function Button(props: ButtonProps) {
       {label}
     </PaperButton>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { borderRadius: radius.md, borderWidth: 1, maxWidth: '100%' },

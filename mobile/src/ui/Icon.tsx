@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { useColors, type ColorName, type Hue } from './theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -12,8 +13,8 @@ interface IconProps {
 }
 
 /** Always decorative: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, color = 'ink', hue }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'ink', hue }: IconProps) {
   const colors = useColors();
   const shade = hue ? colors.tint[hue].text : colors[color];
   return <Ionicons name={name} size={size} color={shade} aria-hidden />;
-}
+});

@@ -1,5 +1,5 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { space, useColors, type Space } from './theme';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { space, styleEach, useColors, type Space } from './theme';
 
 interface BoxProps extends ViewProps {
   gap?: Space;
@@ -12,21 +12,33 @@ interface BoxProps extends ViewProps {
 
 /** Children in a column, 12 apart. */
 export function Stack({ gap = 'md', padding, align, justify, grow, style, ...rest }: BoxProps) {
-  const layout: ViewStyle = {
-    gap: space[gap],
-    padding: padding && space[padding],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return <View {...rest} style={[layout, grow && { flex: 1 }, style]} />;
+  return (
+    <View
+      {...rest}
+      style={[
+        gaps[gap],
+        grow && styles.grow,
+        style,
+        padding && { padding: space[padding] },
+        align && { alignItems: align },
+        justify && { justifyContent: justify },
+      ]}
+    />
+  );
 }
 
 /** Children in a row, 8 apart and centred on each other. */
 export function Inline({ wrap, style, ...rest }: BoxProps & { wrap?: boolean }) {
-  const row: ViewStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' };
-  return <Stack gap="sm" align="center" {...rest} style={[row, style]} />;
+  return <Stack gap="sm" {...rest} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
 export function Divider() {
   return <View style={{ height: 1, backgroundColor: useColors().border }} />;
 }
+
+const gaps = StyleSheet.create(styleEach(space, (gap) => ({ gap })));
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,5 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
+import { memo, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
@@ -27,7 +27,12 @@ function useStackBack(): (() => void) | undefined {
   return isPushed ? () => navigation?.goBack() : undefined;
 }
 
-export function PageHeader({ title, subtitle, actions, onBack }: PageHeaderProps) {
+export const PageHeader = memo(function PageHeader({
+  title,
+  subtitle,
+  actions,
+  onBack,
+}: PageHeaderProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -69,7 +74,7 @@ export function PageHeader({ title, subtitle, actions, onBack }: PageHeaderProps
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   header: {

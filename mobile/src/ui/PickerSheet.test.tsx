@@ -32,6 +32,7 @@ it('draws few of 5,000 rows, and finds one by words in any order without accents
 it('keeps ticks that a search has hidden, and selects all of what is shown only', async () => {
   const { onPick } = open({ multiple: true, selected: ['m1'] });
   await search('jose');
+  await screen.findByText("José O'Neil");
   fireEvent.press(screen.getByText('Select all'));
   fireEvent.press(await screen.findByText('Done (2)'));
   expect(onPick).toHaveBeenCalledWith(['m1', 'jose']);

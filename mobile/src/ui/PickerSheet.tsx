@@ -5,8 +5,8 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { List } from './List';
+import { QueryField } from './QueryField';
 import { Row } from './Row';
-import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { space } from './theme';
 
@@ -91,11 +91,10 @@ function OpenPicker(props: PickerSheetProps) {
   return (
     <Sheet visible title={title} onClose={onClose} scroll={false} actions={actions}>
       <View style={styles.search}>
-        <SearchField value={query} onChangeText={setQuery} />
+        <QueryField onSearch={setQuery} />
       </View>
       <List
-        // A new search starts at its first match, wherever the last one was scrolled to.
-        key={query}
+        query={query}
         bare
         items={shown}
         keyOf={idOf}

@@ -1,10 +1,11 @@
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { memo, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { makeStyles, radius, size, space, typography, useColors } from './theme';
+import { useSteady } from './use-steady';
 
-interface SearchFieldProps {
+export interface SearchFieldProps {
   value: string;
   onChangeText: (value: string) => void;
   /** Also the field's spoken name. */
@@ -23,10 +24,10 @@ export function SearchField(props: SearchFieldProps) {
   const input = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
 
-  const clear = () => {
+  const clear = useSteady(() => {
     onChangeText('');
     input.current?.focus();
-  };
+  });
 
   return (
     <View style={[styles.field, focused && styles.focused]}>
@@ -53,18 +54,22 @@ export function SearchField(props: SearchFieldProps) {
         maxFontSizeMultiplier={2}
         style={styles.input}
       />
-      {value !== '' && (
-        <IconButton
-          icon="close-circle"
-          label="Clear search"
-          variant="plain"
-          color="muted"
-          onPress={clear}
-        />
-      )}
+      {value !== '' && <Clear onPress={clear} />}
     </View>
   );
 }
+
+const Clear = memo(function Clear({ onPress }: { onPress(): void }) {
+  return (
+    <IconButton
+      icon="close-circle"
+      label="Clear search"
+      variant="plain"
+      color="muted"
+      onPress={onPress}
+    />
+  );
+});
 
 const useStyles = makeStyles((colors) => ({
   field: {

@@ -1,21 +1,20 @@
-import { findAtDoor, onlyMatch } from '@chapter/domain/attendance/door';
+import { onlyMatch } from '@chapter/domain/attendance/door';
 import type { RushEvent } from '@chapter/domain/events/schema';
-import { useCallback, useMemo, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { useMemo, useRef, useState } from 'react';
 import { useCan, useRow } from '@/data/hooks';
 import { EventGone } from '@/features/events/EventGone';
 import type { ScreenProps } from '@/navigation/screen';
 import { useNavigator } from '@/navigation/use-navigator';
 import { IconButton } from '@/ui/IconButton';
 import { Page } from '@/ui/Page';
-import { SearchField } from '@/ui/SearchField';
+import { QueryField, type QueryHandle } from '@/ui/QueryField';
+import { useSteady } from '@/ui/use-steady';
 import { DoorList } from './DoorList';
 import { DoorTally } from './DoorTally';
 import { LatestArrival } from './LatestArrival';
-import { useAfterTyping } from './use-after-typing';
 import { useDoor } from './use-door';
 import { useGuestList } from './use-guest-list';
-import { useWalkIn } from './use-walk-in';
+import { useLookup } from './use-lookup';
 import { WalkIn } from './WalkIn';
 
 export function Door({ params }: ScreenProps<'Door'>) {
@@ -26,32 +25,40 @@ export function Door({ params }: ScreenProps<'Door'>) {
 function OpenDoor({ event }: { event: RushEvent }) {
   const { navigate } = useNavigator();
   const canAdd = useCan('managePnms');
-  const field = useRef<TextInput>(null);
-  const focus = useCallback(() => field.current?.focus(), []);
-  const door = useDoor(event.id, focus);
+  const field = useRef<QueryHandle>(null);
+  const door = useDoor(event.id, field);
   const guests = useGuestList(event);
+  const { lookUp, read, index } = useLookup(guests);
+  const [query, setQuery] = useState('');
+  const match = useMemo(() => (query ? lookUp(query) : null), [query, lookUp]);
+  // The screen may be a key behind the field, so what acts on the typed text reads it afresh.
+  const typed = () => field.current?.query() ?? '';
 
-  const typed = door.typed.trim();
-  const { reading, alike, index } = useWalkIn(typed);
-  const found = useMemo(
-    () => (typed ? findAtDoor(guests, typed, alike) : null),
-    [guests, typed, alike],
-  );
-  // The letter appears first and the rows follow, so a slow phone never drops a keystroke.
-  const listed = useAfterTyping(found);
-
-  function checkInOnlyMatch() {
-    const only = onlyMatch(guests, typed, alike);
+  const checkInOnlyMatch = useSteady(() => {
+    const only = onlyMatch(guests, typed(), lookUp(typed()).alike);
     if (only) void door.checkIn(only, guests.checkIns.has(only.id));
-  }
+  });
+
+  const actions = useMemo(
+    () =>
+      canAdd && (
+        <IconButton
+          icon="camera-outline"
+          label="Take missing photos"
+          onPress={() => navigate('PhotoQueue', { eventId: event.id })}
+        />
+      ),
+    [canAdd, navigate, event.id],
+  );
 
   const latest = door.latest && guests.checkIns.get(door.latest.pnmId);
   const footer =
-    canAdd && reading.firstName ? (
+    canAdd && match?.reading.firstName ? (
       <WalkIn
-        reading={reading}
+        reading={match.reading}
+        readAfresh={() => read(typed())}
         index={index}
-        isLikely={found?.length === 0}
+        isLikely={match.found.length === 0}
         onAdd={door.addAndCheckIn}
       />
     ) : (
@@ -60,7 +67,7 @@ function OpenDoor({ event }: { event: RushEvent }) {
           record={latest}
           remark={door.latest?.remark}
           onUndo={(pnm) => {
-            focus();
+            field.current?.focus();
             return door.undo(pnm);
           }}
         />
@@ -72,24 +79,15 @@ function OpenDoor({ event }: { event: RushEvent }) {
       title="Check-in"
       subtitle={event.title}
       scroll={false}
-      actions={
-        canAdd && (
-          <IconButton
-            icon="camera-outline"
-            label="Take missing photos"
-            onPress={() => navigate('PhotoQueue', { eventId: event.id })}
-          />
-        )
-      }
+      actions={actions}
       toolbar={
         <>
           <DoorTally event={event} guests={guests} />
-          <SearchField
+          <QueryField
             ref={field}
             autoFocus
             placeholder="Name, number or phone"
-            value={door.typed}
-            onChangeText={door.type}
+            onSearch={setQuery}
             onSubmit={checkInOnlyMatch}
           />
         </>
@@ -99,7 +97,8 @@ function OpenDoor({ event }: { event: RushEvent }) {
       <DoorList
         eventId={event.id}
         guests={guests}
-        found={listed}
+        query={query}
+        found={match?.found ?? null}
         onCheckIn={door.checkIn}
         onUndo={door.undo}
       />

@@ -1,17 +1,17 @@
 import type { GuestList } from '@chapter/domain/attendance/door';
 import type { Pnm } from '@chapter/domain/pnms/schema';
-import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useCan } from '@/data/hooks';
 import { DoorQr } from '@/features/forms/DoorQr';
 import { EmptyState } from '@/ui/EmptyState';
-import { List, type ListEntry } from '@/ui/List';
+import { List } from '@/ui/List';
 import { Segmented } from '@/ui/Segmented';
 import { DoorRow, type DoorActions } from './DoorRow';
 
 interface DoorListProps extends DoorActions {
   eventId: string;
   guests: GuestList;
+  query: string;
   /** Null while nothing is typed. */
   found: readonly Pnm[] | null;
 }
@@ -21,6 +21,7 @@ const idOf = ({ id }: Pnm) => id;
 export const DoorList = memo(function DoorList({
   eventId,
   guests,
+  query,
   found,
   ...actions
 }: DoorListProps) {
@@ -28,11 +29,6 @@ export const DoorList = memo(function DoorList({
   const [group, setGroup] = useState<'waiting' | 'arrived'>('waiting');
   const { expected, waiting, others, arrived, checkIns, searchable } = guests;
   const hasList = expected.length > 0;
-
-  // The best match is the first row, wherever the list was scrolled to before.
-  const list = useRef<FlashListRef<ListEntry<Pnm>>>(null);
-  const bestId = found?.[0]?.id;
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [bestId]);
 
   const rows = useMemo(() => {
     if (found) return { items: found };
@@ -59,7 +55,7 @@ export const DoorList = memo(function DoorList({
 
   return (
     <List
-      ref={list}
+      query={query}
       {...rows}
       keyOf={idOf}
       renderItem={(pnm) => <DoorRow pnm={pnm} record={checkIns.get(pnm.id)} {...actions} />}

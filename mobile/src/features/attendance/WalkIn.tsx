@@ -13,6 +13,8 @@ import { Notice } from '@/ui/Notice';
 
 interface WalkInProps {
   reading: Reading;
+  /** What the field holds now, which may be a key ahead of `reading`. */
+  readAfresh(): Reading;
   index: DuplicateIndex<Pnm>;
   /** Nobody was found, so adding is the main thing to do. */
   isLikely: boolean;
@@ -33,7 +35,7 @@ const factsOf = (person: Reading) =>
   );
 
 /** Offers to make a PNM of what was typed. */
-export function WalkIn({ reading, index, isLikely, onAdd }: WalkInProps) {
+export function WalkIn({ reading, readAfresh, index, isLikely, onAdd }: WalkInProps) {
   // Tied to the first name, so that an answer is never carried over to someone else.
   const [answer, setAnswer] = useState<{ firstName: string; lastName: string }>();
   const [refused, setRefused] = useState<{ reading: Reading; message?: string }>();
@@ -44,8 +46,9 @@ export function WalkIn({ reading, index, isLikely, onAdd }: WalkInProps) {
   const problem = refused?.reading === reading ? refused.message : undefined;
 
   function add() {
-    if (!person.lastName && !asking) return setAnswer({ firstName, lastName: '' });
-    const { data, error } = walkInProfile(person);
+    const typed = asking ? person : readAfresh();
+    if (!typed.lastName && !asking) return setAnswer({ firstName: typed.firstName, lastName: '' });
+    const { data, error } = walkInProfile(typed);
     if (data) onAdd(data);
     else setRefused({ reading, message: error.issues[0]?.message });
   }

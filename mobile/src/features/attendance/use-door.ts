@@ -1,8 +1,9 @@
 import { fullName, type NewPnm, type Pnm } from '@chapter/domain/pnms/schema';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useRef, useState, type RefObject } from 'react';
 import { useClient } from '@/data/hooks';
 import { haptic } from '@/device/haptics';
 import { useFeedback } from '@/ui/feedback';
+import type { QueryHandle } from '@/ui/QueryField';
 
 /** The rows move after a check-in, so the second half of a double tap would land on a stranger. */
 const SETTLE_MS = 350;
@@ -13,32 +14,25 @@ export interface Arrival {
   remark?: string;
 }
 
-/** What is typed at the door and what a tap does. `onReady` follows each clearing of the field. */
-export function useDoor(eventId: string, onReady: () => void) {
+/** What a tap does at the door. A check-in clears the field, ready for the next name. */
+export function useDoor(eventId: string, field: RefObject<QueryHandle | null>) {
   const client = useClient();
   const { attempt } = useFeedback();
-  const [typed, setTyped] = useState('');
   const [latest, setLatest] = useState<Arrival>();
-  // Read by the actions, which so stay the same and let rows skip redrawing on each keystroke.
-  const live = useRef({ typed: '', actedAt: 0 });
-
-  const type = useCallback((text: string) => {
-    live.current = { typed: text, actedAt: 0 };
-    setTyped(text);
-  }, []);
+  const actedAt = useRef(0);
 
   const act = useCallback(
     async (feel: Parameters<typeof haptic>[0], work: () => Promise<Arrival | undefined>) => {
-      const { typed: before, actedAt } = live.current;
-      if (Math.abs(Date.now() - actedAt) < SETTLE_MS) return;
-      type('');
-      live.current.actedAt = Date.now();
+      const before = field.current?.query();
+      if (!before && Math.abs(Date.now() - actedAt.current) < SETTLE_MS) return;
+      actedAt.current = Date.now();
+      field.current?.replace('');
       haptic(feel);
-      if (before) onReady();
+      if (before) field.current?.focus();
       const saved = await attempt(async () => setLatest(await work()));
-      if (!saved && !live.current.typed) type(before);
+      if (!saved && before && !field.current?.query()) field.current?.replace(before);
     },
-    [attempt, onReady, type],
+    [attempt, field],
   );
 
   const checkIn = useCallback(
@@ -74,5 +68,5 @@ export function useDoor(eventId: string, onReady: () => void) {
     [attempt, client, eventId],
   );
 
-  return { typed, type, latest, checkIn, addAndCheckIn, undo };
+  return { latest, checkIn, addAndCheckIn, undo };
 }

@@ -14,6 +14,7 @@ import { SubmitButton } from '@/ui/form/SubmitButton';
 import { Inline } from '@/ui/Layout';
 import { Meta } from '@/ui/Meta';
 import { Page } from '@/ui/Page';
+import { useSteady } from '@/ui/use-steady';
 import { jpegUri } from '../photos/photo-store';
 import { useSavePhoto } from '../photos/use-save-photo';
 import { useImportPasted } from '../spreadsheets/pasted';
@@ -86,12 +87,12 @@ function NewProfile({ line, eventId, startOver }: NewProfileProps) {
     wantsAnother.current = false;
   }
 
-  function changeLine(text: string) {
+  const changeLine = useSteady((text: string) => {
     const isList = capture.isSeveralPeople(text);
     if (isList) importPasted(text, event?.id);
     else capture.setLine(text);
     return !isList;
-  }
+  });
 
   function discard() {
     draft.forget();
@@ -133,7 +134,7 @@ function NewProfile({ line, eventId, startOver }: NewProfileProps) {
             onChange: draft.setPhoto,
           }}
         />
-        <ProfileFields values={form.values} vocabulary={vocabulary} onLeave={capture.leave} />
+        <ProfileFields vocabulary={vocabulary} onLeave={capture.leave} />
       </Page>
     </Form>
   );

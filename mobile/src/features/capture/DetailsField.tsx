@@ -1,9 +1,11 @@
 import type { Detail } from '@chapter/domain/pnms/schema';
+import { memo } from 'react';
+import isEqual from 'react-fast-compare';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
 import { Input } from '@/ui/form/Input';
 import { Labelled } from '@/ui/form/Labelled';
-import { useField } from '@/ui/form/use-field';
+import { useField, type FieldState } from '@/ui/form/use-field';
 import { IconButton } from '@/ui/IconButton';
 import { Inline, Stack } from '@/ui/Layout';
 
@@ -11,7 +13,10 @@ const FIELD = { name: 'details', label: 'Details' };
 
 /** Label and value pairs, for whatever has no field of its own. */
 export function DetailsField() {
-  const { value: details, setValue, error } = useField<Detail[]>(FIELD);
+  return <Details {...useField<Detail[]>(FIELD)} />;
+}
+
+const Details = memo(function Details({ value: details, setValue, error }: FieldState<Detail[]>) {
   const change = (at: number, part: Partial<Detail>) =>
     setValue(details.map((detail, index) => (index === at ? { ...detail, ...part } : detail)));
 
@@ -58,6 +63,6 @@ export function DetailsField() {
       </Stack>
     </Labelled>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({ label: { flex: 4 }, value: { flex: 5 } });

@@ -91,7 +91,7 @@ function ProfileEditor({ opened, current }: { opened: Pnm; current?: Pnm }) {
           }}
         />
         <DuplicateWarning candidate={{ ...values, id: pnm.id }} />
-        <ProfileFields values={values} vocabulary={vocabulary} onLeave={leave} />
+        <ProfileFields vocabulary={vocabulary} onLeave={leave} />
       </Page>
     </Form>
   );

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Input } from '@/ui/form/Input';
-import { EXAMPLE_LINE } from './use-capture';
+import { EXAMPLE_LINE } from './use-line-reader';
 
 interface LineFieldProps {
   initial: string;
@@ -11,7 +11,7 @@ interface LineFieldProps {
 }
 
 /** Holds its own text, so that a keystroke redraws nothing else before it is painted. */
-export function LineField({ initial, onChange, onBlur }: LineFieldProps) {
+export const LineField = memo(function LineField({ initial, onChange, onBlur }: LineFieldProps) {
   const [text, setText] = useState(initial);
   return (
     <Input
@@ -33,4 +33,4 @@ export function LineField({ initial, onChange, onBlur }: LineFieldProps) {
       onSubmitEditing={Keyboard.dismiss}
     />
   );
-}
+});

@@ -1,4 +1,3 @@
-import type { PnmForm } from '@chapter/domain/capture/form';
 import type { TextField as FieldName } from '@chapter/domain/capture/reading';
 import {
   suggestHometowns,
@@ -6,7 +5,7 @@ import {
   suggestTags,
   type Vocabulary,
 } from '@chapter/domain/capture/suggestions';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useMembers } from '@/data/hooks';
 import { ChipsField } from '@/ui/form/ChipsField';
 import { FieldRow, FormGroup } from '@/ui/form/FormGroup';
@@ -18,13 +17,16 @@ import { InterestPicker } from '../interests/InterestPicker';
 import { DetailsField } from './DetailsField';
 
 interface ProfileFieldsProps {
-  values: PnmForm;
   vocabulary: Vocabulary;
+  /** Keep it the same function, or each keystroke redraws the whole form. */
   onLeave(fields: FieldName[]): void;
 }
 
 /** Every field of a profile, for both adding and editing. */
-export function ProfileFields({ values, vocabulary, onLeave }: ProfileFieldsProps) {
+export const ProfileFields = memo(function ProfileFields({
+  vocabulary,
+  onLeave,
+}: ProfileFieldsProps) {
   const members = useMembers();
   const people = useMemo(
     () => members.map(({ id, displayName }) => ({ id, title: displayName })),
@@ -54,13 +56,15 @@ export function ProfileFields({ values, vocabulary, onLeave }: ProfileFieldsProp
           {...field('hometown')}
           label="Hometown"
           kind="name"
-          suggestions={entered === 'hometown' ? suggestHometowns(vocabulary, values.hometown) : []}
+          suggestions={(typed) =>
+            entered === 'hometown' ? suggestHometowns(vocabulary, typed) : []
+          }
         />
         <TextField
           {...field('major')}
           label="Major"
           kind="name"
-          suggestions={entered === 'major' ? suggestMajors(vocabulary, values.major) : []}
+          suggestions={(typed) => (entered === 'major' ? suggestMajors(vocabulary, typed) : [])}
         />
         <FieldRow>
           <TextField {...field('gradYear')} label="Graduation year" kind="integer" />
@@ -88,7 +92,7 @@ export function ProfileFields({ values, vocabulary, onLeave }: ProfileFieldsProp
       </FormGroup>
     </>
   );
-}
+});
 
 function InterestsField() {
   const { value, setValue, error } = useField<string[]>({ name: 'interests', label: 'Interests' });

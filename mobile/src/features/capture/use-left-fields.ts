@@ -1,6 +1,7 @@
 import { mistakesIn, type PnmForm } from '@chapter/domain/capture/form';
 import type { TextField } from '@chapter/domain/capture/reading';
 import { useState } from 'react';
+import { useSteady } from '@/ui/use-steady';
 
 /** Points out a mistake once its field has been left, and not while it is half typed. */
 export function useLeftFields(values: PnmForm) {
@@ -10,10 +11,11 @@ export function useLeftFields(values: PnmForm) {
   );
   return {
     mistakes: mistakesIn(values, unchanged),
-    leave: (fields: readonly TextField[], form = values) =>
+    leave: useSteady((fields: readonly TextField[], form: PnmForm = values) =>
       setLeft((earlier) => ({
         ...earlier,
         ...Object.fromEntries(fields.map((field) => [field, form[field]])),
       })),
+    ),
   };
 }

@@ -1,6 +1,5 @@
 import { channelTitle, opensExchange } from '@chapter/domain/chat/conversation';
 import { mayPost, type Channel, type Message } from '@chapter/domain/chat/schema';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef } from 'react';
 import { useCan, useMe } from '@/data/hooks';
 import { GonePage } from '@/navigation/GonePage';
@@ -9,7 +8,7 @@ import { useNavigator } from '@/navigation/use-navigator';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
-import { List, type ListEntry } from '@/ui/List';
+import { List, type ListHandle } from '@/ui/List';
 import { Meta } from '@/ui/Meta';
 import { Page } from '@/ui/Page';
 import { Text } from '@/ui/Text';
@@ -56,7 +55,7 @@ function OpenChannel({ channel }: { channel: Channel }) {
   const canPost = mayPost(useMe(), channel);
   const canDelete = useCan('manageChannels') && kind === 'custom';
   const { messages, hasOlder, loadOlder, loading, error } = useHistory(id);
-  const list = useRef<FlashListRef<ListEntry<Line>>>(null);
+  const list = useRef<ListHandle<Line>>(null);
   useMarkRead(id, messages, useIsShowing());
 
   const lines = useMemo(

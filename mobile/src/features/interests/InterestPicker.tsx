@@ -2,7 +2,8 @@ import { editList } from '@chapter/domain/common/lists';
 import { interestKey, readInterests } from '@chapter/domain/interests/reader';
 import { completeInterest } from '@chapter/domain/interests/type-ahead';
 import { likelyMeant } from '@chapter/domain/interests/typos';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
+import isEqual from 'react-fast-compare';
 import { Button } from '@/ui/Button';
 import { ChipsInput } from '@/ui/form/ChipsInput';
 import { Inline, Stack } from '@/ui/Layout';
@@ -18,7 +19,7 @@ export interface InterestPickerProps {
 }
 
 /** Leads with what is common in this chapter, then offers type-ahead and the categories. */
-export function InterestPicker(props: InterestPickerProps) {
+export const InterestPicker = memo(function InterestPicker(props: InterestPickerProps) {
   const { value, onChange } = props;
   const chapter = useChapterInterests();
   const [browsing, setBrowsing] = useState(false);
@@ -69,4 +70,4 @@ export function InterestPicker(props: InterestPickerProps) {
       )}
     </Stack>
   );
-}
+}, isEqual);

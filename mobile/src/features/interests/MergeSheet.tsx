@@ -31,7 +31,6 @@ export function MergeSheet({ from, meant = '', onClose }: MergeSheetProps) {
       onClose();
     },
   });
-  const { to } = form.values;
 
   return (
     <Form form={form}>
@@ -45,7 +44,9 @@ export function MergeSheet({ from, meant = '', onClose }: MergeSheetProps) {
           name="to"
           label="Read it as"
           autoFocus
-          suggestions={completeInterest(to || from, { ...chapter, chosen: [from, to], limit: 5 })}
+          suggestions={(to) =>
+            completeInterest(to || from, { ...chapter, chosen: [from, to], limit: 5 })
+          }
         />
         <Text variant="meta">
           Everyone who lists {from} gets the new name, and so does anyone who types it later.

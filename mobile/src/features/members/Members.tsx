@@ -9,7 +9,7 @@ import { Fab } from '@/ui/Fab';
 import { plural } from '@/ui/format';
 import { List } from '@/ui/List';
 import { Page } from '@/ui/Page';
-import { SearchField } from '@/ui/SearchField';
+import { QueryField } from '@/ui/QueryField';
 import { MemberRow } from './MemberRow';
 import { ROLE_LOOKS } from './role-looks';
 
@@ -33,16 +33,11 @@ export function Members() {
       title="Members"
       subtitle={plural(members.length, 'member')}
       scroll={false}
-      toolbar={
-        <SearchField
-          value={query}
-          onChangeText={setQuery}
-          placeholder="Search names or interests"
-        />
-      }
+      toolbar={<QueryField onSearch={setQuery} placeholder="Search names or interests" />}
       fab={<Fab label="Invite" icon="person-add" onPress={() => navigate('Invite')} />}
     >
       <List
+        query={query}
         sections={sections}
         keyOf={keyOf}
         renderItem={(member) => <MemberRow member={member} />}

@@ -1,5 +1,5 @@
 import { fullName, type Pnm } from '@chapter/domain/pnms/schema';
-import { memo, useState } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/ui/Chip';
 import { Inline } from '@/ui/Layout';
@@ -13,11 +13,13 @@ const FACE = 96;
 
 interface FaceGridProps {
   pnms: readonly Pnm[];
+  query: string;
+  empty: ReactNode;
   onOpen(pnm: Pnm): void;
 }
 
 /** For learning names: with them hidden, a first tap tells who it is and a second opens them. */
-export function FaceGrid({ pnms, onOpen }: FaceGridProps) {
+export function FaceGrid({ pnms, query, empty, onOpen }: FaceGridProps) {
   const [columns, setColumns] = useState(3);
   /** Null while all names show. */
   const [revealed, setRevealed] = useState<ReadonlySet<string> | null>(null);
@@ -33,6 +35,8 @@ export function FaceGrid({ pnms, onOpen }: FaceGridProps) {
     >
       <List
         items={pnms}
+        query={query}
+        empty={empty}
         columns={columns}
         keyOf={({ id }) => id}
         header={

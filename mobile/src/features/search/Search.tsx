@@ -1,6 +1,6 @@
 import { CUT } from '@chapter/domain/chapters/stages';
 import type { TaskClock } from '@chapter/domain/tasks/groups';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { EventLine } from '@/features/events/EventLine';
 import { MemberRow } from '@/features/members/MemberRow';
 import { PnmRow } from '@/features/pnms/PnmRow';
@@ -12,14 +12,13 @@ import { joinFacts } from '@/ui/format';
 import { Inline } from '@/ui/Layout';
 import { List } from '@/ui/List';
 import { Page } from '@/ui/Page';
-import { SearchField } from '@/ui/SearchField';
+import { QueryField } from '@/ui/QueryField';
 import { useResults, type Result } from './use-results';
 
 const keyOf = ({ row }: Result) => row.id;
 
 export function Search() {
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
+  const [query, setQuery] = useState('');
   const clock = useTaskClock();
   const [chosen, setChosen] = useState<string>();
   const found = useResults(query).filter(({ items }) => items.length > 0);
@@ -28,16 +27,10 @@ export function Search() {
     <Page
       title="Search"
       scroll={false}
-      toolbar={
-        <SearchField
-          value={typed}
-          onChangeText={setTyped}
-          placeholder="Search the chapter"
-          autoFocus
-        />
-      }
+      toolbar={<QueryField onSearch={setQuery} placeholder="Search the chapter" autoFocus />}
     >
       <List
+        query={query}
         sections={narrowed.length > 0 ? narrowed : found}
         header={
           // Dozens of PNMs would otherwise bury the one event or member that was sought.

@@ -9,6 +9,7 @@ import { byUrgency } from '@chapter/domain/tasks/groups';
 import type { Task } from '@chapter/domain/tasks/schema';
 import { useMemo } from 'react';
 import { useMembers, useRows } from '@/data/hooks';
+import { useWarmSearch } from '@/features/pnms/use-warm-search';
 import type { ListSection } from '@/ui/List';
 
 export type Result =
@@ -20,6 +21,7 @@ export type Result =
 /** Cut PNMs are found too, since someone at the door may be asking about one. */
 export function useResults(query: string): ListSection<Result>[] {
   const pnms = useRows('pnms');
+  useWarmSearch(pnms);
   const members = useMembers();
   const events = useRows('events');
   const tasks = useRows('tasks');

@@ -1,6 +1,7 @@
 import { fold } from '@chapter/domain/common/fold';
 import { editList } from '@chapter/domain/common/lists';
-import { useState } from 'react';
+import { memo, useState } from 'react';
+import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
@@ -30,7 +31,7 @@ const sameItems = (a: readonly string[], b: readonly string[]) =>
   a.length === b.length && a.every((item) => b.includes(item));
 
 /** A list of free text that needs no form. */
-export function ChipsInput({
+export const ChipsInput = memo(function ChipsInput({
   value,
   onChange,
   suggestions = [],
@@ -82,4 +83,4 @@ export function ChipsInput({
       </ChipRow>
     </View>
   );
-}
+}, isEqual);

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
+import isEqual from 'react-fast-compare';
 import { Keyboard } from 'react-native';
 import { formatNames } from '../format';
 import { Icon } from '../Icon';
@@ -6,17 +7,23 @@ import { PickerSheet, type PickerSheetProps } from '../PickerSheet';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { Labelled, layout, useBoxStyles } from './Labelled';
-import { useField, type FieldProps } from './use-field';
+import { useField, type FieldProps, type FieldState } from './use-field';
 
 type PickerFieldProps = FieldProps &
   Pick<PickerSheetProps, 'items' | 'multiple' | 'noneLabel' | 'emptyMessage'> & {
     placeholder?: string;
   };
 
+type Picked = string | string[] | null;
+
 /** A choice from a long list. The value is an id or null, or with `multiple` a list of ids. */
 export function PickerField(props: PickerFieldProps) {
+  return <Picker {...props} {...useField<Picked>(props)} />;
+}
+
+const Picker = memo(function Picker(props: PickerFieldProps & FieldState<Picked>) {
   const { label, items, multiple, noneLabel, emptyMessage, placeholder } = props;
-  const { value, setValue, error } = useField<string | string[] | null>(props);
+  const { value, setValue, error } = props;
   const [open, setOpen] = useState(false);
   const box = useBoxStyles();
   const ids = new Set([value ?? []].flat());
@@ -48,4 +55,4 @@ export function PickerField(props: PickerFieldProps) {
       />
     </Labelled>
   );
-}
+}, isEqual);

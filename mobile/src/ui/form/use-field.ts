@@ -1,5 +1,6 @@
 import { getIn, useFormikContext } from 'formik';
 import { useEffect } from 'react';
+import { useSteady } from '../use-steady';
 import { errorOf, type FormState } from './use-form';
 
 export interface FieldProps {
@@ -11,11 +12,21 @@ export interface FieldProps {
   required?: boolean;
 }
 
+export interface FieldState<Value> {
+  value: Value;
+  /** The same function on every render. */
+  setValue(value: Value): void;
+  error: string | undefined;
+}
+
 /** `Form` provides what `useForm` returned, through formik's context so that sheets get it too. */
 export const useFormState = () => useFormikContext() as FormState;
 
 /** Ties a control to the surrounding `Form`. `focus` must be the same function on every render. */
-export function useField<Value>({ name, label }: FieldProps, focus?: () => void) {
+export function useField<Value>(
+  { name, label }: FieldProps,
+  focus?: () => void,
+): FieldState<Value> {
   const { values, setFieldValue, shownErrors, fields } = useFormState();
 
   useEffect(() => {
@@ -25,7 +36,7 @@ export function useField<Value>({ name, label }: FieldProps, focus?: () => void)
 
   return {
     value: getIn(values, name) as Value,
-    setValue: (value: Value) => void setFieldValue(name, value),
+    setValue: useSteady((value: Value) => void setFieldValue(name, value)),
     error: errorOf(shownErrors, name),
   };
 }

@@ -27,3 +27,12 @@ export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: 
     return stylesFor(useColors());
   };
 }
+
+/** One style for each entry of a table of tokens, for `StyleSheet.create` or `makeStyles`. */
+export function styleEach<Name extends string, Token, Style>(
+  tokens: Record<Name, Token>,
+  styleOf: (token: Token) => Style,
+) {
+  const styles = Object.entries<Token>(tokens).map(([name, token]) => [name, styleOf(token)]);
+  return Object.fromEntries(styles) as Record<Name, Style>;
+}

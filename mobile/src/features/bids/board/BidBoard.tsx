@@ -8,8 +8,8 @@ import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { Inline, Stack } from '@/ui/Layout';
 import { Page } from '@/ui/Page';
+import { QueryField } from '@/ui/QueryField';
 import { Text } from '@/ui/Text';
-import { QueryField } from '../../pnms/list/QueryField';
 import { MoveBidSheet } from '../MoveBidSheet';
 import { useBidMoves } from '../use-bid-moves';
 import { Columns } from './Columns';
@@ -55,11 +55,11 @@ export function BidBoard() {
     <>
       <Inline>
         <Stack grow>
-          <QueryField onSearch={setQuery} />
+          <QueryField placeholder="Search PNMs" onSearch={setQuery} />
         </Stack>
         <Chip label="Show cut" selected={withCut} onPress={() => setWithCut(!withCut)} />
       </Inline>
-      {query.trim() ? (
+      {query ? (
         // On a phone, the matches may be in a column that is off the screen.
         <Text variant="meta">{describeMatches(columns)}</Text>
       ) : (
@@ -72,7 +72,7 @@ export function BidBoard() {
     <Page title="Bids" actions={actions} toolbar={toolbar} scroll={false} fullWidth>
       <Columns
         columns={columns}
-        emptyText={query.trim() ? 'No matches here' : 'Nobody here'}
+        query={query}
         onOpen={canMove ? openSheet : openProfile}
         onMove={canMove ? moves.move : undefined}
       />

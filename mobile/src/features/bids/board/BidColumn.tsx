@@ -17,14 +17,14 @@ interface BidColumnProps {
   width: number;
   /** The index of the column under a dragged card. */
   target: DerivedValue<number>;
-  emptyText: string;
+  query: string;
   renderCard(pnm: Pnm): ReactElement;
 }
 
 const idOf = (pnm: Pnm) => pnm.id;
 
 export function BidColumn(props: BidColumnProps) {
-  const { stage, pnms, index, width, target, emptyText, renderCard } = props;
+  const { stage, pnms, index, width, target, query, renderCard } = props;
   const styles = useStyles();
   const glow = useAnimatedStyle(() => ({ opacity: target.get() === index ? 1 : 0 }));
   return (
@@ -38,11 +38,12 @@ export function BidColumn(props: BidColumnProps) {
           bare
           gap="sm"
           items={pnms}
+          query={query}
           keyOf={idOf}
           renderItem={renderCard}
           empty={
             <Text variant="meta" center>
-              {emptyText}
+              {query ? 'No matches here' : 'Nobody here'}
             </Text>
           }
         />

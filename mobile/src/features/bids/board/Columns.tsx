@@ -14,13 +14,13 @@ import { useCardDrag, type CardDrag } from './use-card-drag';
 
 interface ColumnsProps {
   columns: ReturnType<typeof bidColumns>;
-  emptyText: string;
+  query: string;
   onOpen(pnm: Pnm): void;
   /** Without it, cards can't be dragged. */
   onMove?(pnm: Pnm, stage: string): unknown;
 }
 
-export function Columns({ columns, emptyText, onOpen, onMove }: ColumnsProps) {
+export function Columns({ columns, query, onOpen, onMove }: ColumnsProps) {
   const chapter = useChapter();
   const [boardWidth, setBoardWidth] = useState(useWindowDimensions().width);
   const width = columnWidthFor(boardWidth, columns.length);
@@ -60,7 +60,7 @@ export function Columns({ columns, emptyText, onOpen, onMove }: ColumnsProps) {
           {columns.map((column, index) => (
             <BidColumn
               key={column.stage}
-              {...{ ...column, index, width, target, emptyText }}
+              {...{ ...column, index, width, target, query }}
               renderCard={(pnm) => renderCard(pnm, column.stage)}
             />
           ))}

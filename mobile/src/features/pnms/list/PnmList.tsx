@@ -1,5 +1,4 @@
 import type { Pnm } from '@chapter/domain/pnms/schema';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import * as z from 'zod';
 import { useStored } from '@/data/hooks';
@@ -9,8 +8,9 @@ import { Fab } from '@/ui/Fab';
 import { formatCount, plural } from '@/ui/format';
 import { IconButton } from '@/ui/IconButton';
 import { Inline, Stack } from '@/ui/Layout';
-import { List, type ListEntry } from '@/ui/List';
+import { List, type ListHandle } from '@/ui/List';
 import { Page } from '@/ui/Page';
+import { QueryField } from '@/ui/QueryField';
 import { FaceGrid } from '../../photos/FaceGrid';
 import { PasteSelectSheet } from '../PasteSelectSheet';
 import { BulkBar } from './BulkBar';
@@ -18,7 +18,6 @@ import { FilterBar } from './FilterBar';
 import { ListedPnm } from './ListedPnm';
 import { ListMenu } from './ListMenu';
 import { NoMatches, NoPnmsYet } from './NobodyListed';
-import { QueryField } from './QueryField';
 import { useChoices, useListing } from './use-listing';
 import { useSelection } from './use-selection';
 
@@ -41,9 +40,7 @@ export function PnmList({ stage, openId, onOpen }: PnmListProps) {
   const selection = useSelection();
   const { add, active: selecting, allowed: manages } = selection;
   const startWith = useCallback(({ id }: Pnm) => add([id]), [add]);
-  const list = useTopOnChange(
-    JSON.stringify([query, chooser.sort, { ...chooser.choices, withCut: 0 }]),
-  );
+  const list = useTopOnChange(JSON.stringify([chooser.sort, { ...chooser.choices, withCut: 0 }]));
 
   function selectPasted(ids: string[]) {
     selection.stop();
@@ -55,7 +52,7 @@ export function PnmList({ stage, openId, onOpen }: PnmListProps) {
     <>
       <Inline gap="xs">
         <Stack grow>
-          <QueryField onSearch={setQuery} />
+          <QueryField placeholder="Search PNMs" onSearch={setQuery} />
         </Stack>
         {!selecting && (
           <IconButton
@@ -68,6 +65,12 @@ export function PnmList({ stage, openId, onOpen }: PnmListProps) {
       <FilterBar chooser={chooser} />
     </>
   );
+  const empty =
+    total === 0 ? (
+      <NoPnmsYet />
+    ) : (
+      <NoMatches query={query} chooser={chooser} matchesCut={hiddenCut > 0} />
+    );
 
   return (
     <Page
@@ -97,11 +100,12 @@ export function PnmList({ stage, openId, onOpen }: PnmListProps) {
         )
       }
     >
-      {faces && !selecting && shown.length > 0 ? (
-        <FaceGrid pnms={shown} onOpen={onOpen} />
+      {faces && !selecting && total > 0 ? (
+        <FaceGrid pnms={shown} query={query} empty={empty} onOpen={onOpen} />
       ) : (
         <List
           ref={list}
+          query={query}
           items={shown}
           keyOf={idOf}
           renderItem={(pnm) => (
@@ -114,13 +118,7 @@ export function PnmList({ stage, openId, onOpen }: PnmListProps) {
               onLongPress={manages ? startWith : undefined}
             />
           )}
-          empty={
-            total === 0 ? (
-              <NoPnmsYet />
-            ) : (
-              <NoMatches query={query} chooser={chooser} matchesCut={hiddenCut > 0} />
-            )
-          }
+          empty={empty}
           footer={
             hiddenCut > 0 && (
               <Button
@@ -137,9 +135,9 @@ export function PnmList({ stage, openId, onOpen }: PnmListProps) {
   );
 }
 
-/** Returns the list to its top for a new question, but not when the screen is merely uncovered. */
+/** Returns the list to its top for new filters, but not when the screen is merely uncovered. */
 function useTopOnChange(question: string) {
-  const list = useRef<FlashListRef<ListEntry<Pnm>>>(null);
+  const list = useRef<ListHandle<Pnm>>(null);
   const answered = useRef(question);
   useEffect(() => {
     if (answered.current !== question) list.current?.scrollToOffset({ offset: 0, animated: false });

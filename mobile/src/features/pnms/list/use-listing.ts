@@ -8,6 +8,7 @@ import { useChapter, useClient, useMe, useRows, useRowsBy, useStored } from '@/d
 import type { State } from '@/data/store';
 import { rowsOf } from '@/data/tables';
 import { useNavigator } from '@/navigation/use-navigator';
+import { useWarmSearch } from '../use-warm-search';
 
 export interface Choices {
   stage?: string;
@@ -68,6 +69,7 @@ export function useListing({ choices, sort }: Chooser, query: string) {
   const pnms = useRows('pnms');
   const checkIns = useRowsBy('attendance', 'eventId', choices.eventId);
   const noted = useNotedIds(choices.noNotes);
+  useWarmSearch(pnms);
 
   const sorted = useMemo(() => sortPnms(pnms, sort), [pnms, sort]);
   const filtered = useMemo(() => {
