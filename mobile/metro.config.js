@@ -27,6 +27,11 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
 
+// Libraries throw and catch as they load. With DevTools attached, V8 parses the whole bundle again
+// to describe such a stack if the bundle's top level is on it, so a page starts just after that.
+config.serializer.getRunModuleStatement = (id) =>
+  `typeof document === 'object' ? queueMicrotask(() => __r(${id})) : __r(${id});`;
+
 // These are written into the bundle, and Metro's cache would otherwise keep their old values.
 config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
 config.cacheVersion += process.env.EXPO_PUBLIC_SENTRY_DSN ?? '';

@@ -7,10 +7,10 @@ import { restoreHeldLink } from '@/navigation/held-link';
 
 void preventAutoHideAsync();
 
-const client = startDeviceClient();
-const restoring = Promise.all([restoreAppearance(), restoreHeldLink()]);
+const { client, started } = startDeviceClient();
+const restoring = Promise.allSettled([started, restoreAppearance(), restoreHeldLink()]);
 
-/** Keeps the splash screen up until the first frame can be drawn in the right colours. */
+/** Keeps the splash screen up until the first screen can be drawn, from the cache and in the right colours. */
 export function App() {
   const [restored, setRestored] = useState(false);
 

@@ -1,6 +1,9 @@
+import { createHash } from 'node:crypto';
 import { serverForFile } from '@chapter/backend/testing/suite';
+import { collections } from '@chapter/domain/sync/collections';
 import { expect, test } from 'vitest';
-import { planChunks } from './chunks';
+import * as z from 'zod';
+import { planChunks, ROW_SHAPES } from './chunks';
 import { sampleNote } from './testing/samples';
 import { signedInDevice } from './testing/signed-in';
 
@@ -53,6 +56,31 @@ test.each(['[{"id":', '[{"id":"half a row"}]'])(
     expect(device.tables().notes.size).toBe(21);
   },
 );
+
+test('ROW_SHAPES is the digest of the schemas that cached rows follow', () => {
+  const shapes = Object.entries(collections).map(([name, { row }]) => [
+    name,
+    z.toJSONSchema(row, { unrepresentable: 'any' }),
+  ]);
+  const digest = createHash('sha256').update(JSON.stringify(shapes)).digest('hex');
+  expect(ROW_SHAPES).toBe(digest.slice(0, 12));
+});
+
+test("another release's rows are all checked: drawn if they fit, and dropped if not", async () => {
+  const { device, storage } = await cached();
+  const edit = (part, change) => {
+    const key = [...storage.entries.keys()].find((stored) => stored.includes(part));
+    storage.entries.set(key, JSON.stringify(change(JSON.parse(storage.entries.get(key)))));
+  };
+  device.goOffline();
+  edit('/cache/index', (index) => ({ ...index, shapes: 'older' }));
+  await device.reopen();
+  expect(device.tables().notes.size).toBe(20);
+  edit('/cache/index', (index) => ({ ...index, shapes: 'older' }));
+  edit('/notes.', (notes) => [...notes, { id: 'last', stars: 3 }]);
+  await device.reopen();
+  expect(device.tables().notes.size).toBe(0);
+});
 
 test('on a full disk the oldest notes give way to the outbox, and come back by a pull', async () => {
   const { device, storage, pnm } = await cached();

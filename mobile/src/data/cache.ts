@@ -1,8 +1,8 @@
 import { compareText } from '@chapter/domain/common/lists';
-import { COLLECTION_NAMES, collections } from '@chapter/domain/sync/collections';
+import { COLLECTION_NAMES } from '@chapter/domain/sync/collections';
 import { hasReached } from '@chapter/domain/sync/cursor';
 import * as z from 'zod';
-import { chunkKeys, planChunks } from './chunks';
+import { chunkKeys, planChunks, ROW_SHAPES, rowsIn } from './chunks';
 import type { Context } from './context';
 import { readJson, wipe } from './folder';
 import type { KeyValueStorage } from './platform';
@@ -15,6 +15,8 @@ const INDEX = 'index';
 
 const cacheIndex = z.object({
   version: z.literal(1),
+  /** The `ROW_SHAPES` of the release that wrote it. */
+  shapes: z.string(),
   cursor: z.string(),
   /** False when old rows were left out for lack of space: fit to draw, but not to pull from. */
   whole: z.boolean(),
@@ -52,10 +54,9 @@ export function createCache({ lifetime, getState, dispatch }: Context, storage: 
     const loaded = new Map<string, AnyRow[]>();
     const reads = COLLECTION_NAMES.map(async (name) => {
       const texts = await storage.read(chunkKeys(name, index.chunkCounts[name]));
-      const chunk: z.ZodType<AnyRow[]> = z.array(collections[name].row);
       loaded.set(
         name,
-        texts.flatMap((text) => chunk.parse(JSON.parse(text ?? ''))),
+        texts.flatMap((text) => rowsIn(name, text ?? '', index.shapes)),
       );
     });
     await Promise.all(reads);
@@ -66,7 +67,7 @@ export function createCache({ lifetime, getState, dispatch }: Context, storage: 
 
   async function write(cursor: string, tables: Tables, whole: boolean) {
     const index = await readIndex();
-    const usable = index?.whole === whole ? index : undefined;
+    const usable = index?.whole === whole && index.shapes === ROW_SHAPES ? index : undefined;
     // Another tab has stored this much already.
     if (usable && hasReached(usable.cursor, cursor)) return;
     const onward = usable && hasReached(cursor, usable.cursor);
@@ -80,7 +81,7 @@ export function createCache({ lifetime, getState, dispatch }: Context, storage: 
     const chunkCounts = Object.fromEntries(plans.map(({ name, count }) => [name, count]));
     await storage.write([
       ...plans.flatMap(({ entries }) => entries),
-      [INDEX, JSON.stringify({ version: 1, cursor, whole, chunkCounts })],
+      [INDEX, JSON.stringify({ version: 1, shapes: ROW_SHAPES, cursor, whole, chunkCounts })],
     ]);
     saved = { cursor, tables };
     const outgrown = plans.flatMap(({ name, count }) => {

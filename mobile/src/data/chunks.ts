@@ -1,10 +1,14 @@
 import { groupBy } from '@chapter/domain/common/lists';
-import type { CollectionName } from '@chapter/domain/sync/collections';
+import { collections, type CollectionName } from '@chapter/domain/sync/collections';
+import * as z from 'zod';
 import type { AnyRow } from './tables';
 
 const ROWS_PER_CHUNK = 400;
 /** At most 750 kB of UTF-8. Android can't read back an entry of about 2 MB. */
 const MAX_CHUNK_CHARS = 250_000;
+
+/** A digest of the rows' schemas. A test gives the new one whenever they change. */
+export const ROW_SHAPES = 'cc97ff832839';
 
 type AnyTable = ReadonlyMap<string, AnyRow>;
 
@@ -47,4 +51,16 @@ export function planChunks(
     entries.push([key, text]);
   }
   return { count, entries };
+}
+
+/**
+ * Throws if the chunk is damaged or its rows don't fit this release. Rows were checked on arrival,
+ * so under unchanged schemas the first stands for the rest.
+ */
+export function rowsIn(name: CollectionName, text: string, shapes: string): AnyRow[] {
+  const chunk: z.ZodType<AnyRow[]> = z.array(collections[name].row);
+  const rows = JSON.parse(text) as AnyRow[];
+  if (shapes !== ROW_SHAPES) return chunk.parse(rows);
+  chunk.parse(rows.slice(0, 1));
+  return rows;
 }

@@ -8,7 +8,7 @@ import { systemClock } from './platform';
 import { ignore } from './timing';
 
 /** The client for this phone or browser. Call it once: it lives as long as the app. */
-export function startDeviceClient(): Client {
+export function startDeviceClient(): { client: Client; started: Promise<void> } {
   const client = createClient({
     serverUrl,
     storage,
@@ -20,9 +20,9 @@ export function startDeviceClient(): Client {
     random: Math.random,
   });
   const wake = () => void client.refresh().catch(ignore);
-  void client.start().then(() => {
+  const started = client.start().then(() => {
     watchNetwork((connected) => (connected ? wake() : client.networkLost()));
     watchForeground((inFront) => (inFront ? wake() : void client.save()));
   });
-  return client;
+  return { client, started };
 }

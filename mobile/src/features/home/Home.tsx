@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useChapter } from '@/data/hooks';
 import { InterestPrompt } from '@/features/interests/InterestPrompt';
 import { YourPnms } from '@/features/pairing/YourPnms';
@@ -18,23 +19,23 @@ export function Home() {
   const now = useNow();
   const counts = useDashboard(now);
   const hasPnms = Object.values(counts.stageCounts).some(Boolean);
+  // What starts below the screen's edge waits until the top has been painted.
+  const isWhole = useDeferredValue(true, false);
   return (
     <Page title="Home" subtitle={name}>
       <Greeting counts={counts} now={now} />
       <MainAction now={now} />
       <OpenVotes />
       <YourPnms />
-      {hasPnms ? (
+      {hasPnms ? <Standing counts={counts} /> : <FirstSteps />}
+      {isWhole && (
         <>
-          <Standing counts={counts} />
-          <ConversionChart />
+          {hasPnms && <ConversionChart />}
+          <InterestPrompt />
+          <Shortcuts />
+          <UpcomingEvents now={now} />
         </>
-      ) : (
-        <FirstSteps />
       )}
-      <InterestPrompt />
-      <Shortcuts />
-      <UpcomingEvents now={now} />
     </Page>
   );
 }
