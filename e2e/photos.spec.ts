@@ -46,6 +46,7 @@ test('a thumbnail once seen needs no server, and goes with the membership', asyn
 }) => {
   const { id } = await givePhoto(chapter.admin, await chapter.addPnm());
   const page = await open(chapter.exec, `pnms/${id}/edit`, { serviceWorkers: 'block' });
+  await expect(photoOn(page)).toBeVisible();
   await expect.poll(() => keptThumbnails(page)).toHaveLength(1);
   await page.route('**/photos/*', (route) => route.abort());
   await page.reload();

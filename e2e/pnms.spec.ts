@@ -144,6 +144,31 @@ test('the list searches, sorts and filters', async ({ chapter, open }) => {
   await expectListed(page, ['Sam Lee']);
 });
 
+test('a long search scrolls to its last match, and clearing it returns to the same place', async ({
+  chapter,
+  open,
+}) => {
+  for (let n = 10; n < 70; n++) await chapter.addPnm({ firstName: 'Ava', lastName: `Row${n}` });
+  const page = await open(chapter.active, 'pnms');
+  const row = (n) => button(page, new RegExp(`Ava Row${n}`));
+  const scrollTo = (n) =>
+    expect(async () => {
+      await page.mouse.wheel(0, 250);
+      await expect(row(n)).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+  await row(12).hover();
+  await scrollTo(30);
+
+  const search = page.getByRole('searchbox', { name: 'Search PNMs' });
+  await search.fill('av');
+  await expect(row(10)).toBeInViewport();
+  await scrollTo(69);
+  await search.fill('ava');
+  await expect(row(10)).toBeInViewport();
+  await button(page, 'Clear search').click();
+  await expect(row(30)).toBeInViewport();
+});
+
 test('a selection is moved and moved back, tagged, assigned and invited', async ({
   chapter,
   open,
