@@ -53,6 +53,14 @@ export default defineConfig(
     rules: {
       'no-restricted-properties': ['error', ...missingInHermes],
       'no-restricted-globals': ['error', 'crypto', 'Intl', 'WebAssembly'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'TaggedTemplateExpression TemplateElement[value.raw=/[^ -~\\n]/]',
+          message:
+            'Use a \\u escape: one such character makes a browser hold the bundle at twice the size.',
+        },
+      ],
     },
   },
   forbid(['domain/**'], backend, mobile, io),

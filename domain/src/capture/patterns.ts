@@ -9,7 +9,7 @@ const GAP = ' ; ';
 const LETTER = 'a-zÀ-ÖØ-ɏ';
 const START = String.raw`(?<![${LETTER}\d])`;
 const END = String.raw`(?![${LETTER}\d])`;
-const IS = String.raw`(?: ?[:=] ?| is | [-–;] |\] | )`;
+const IS = String.raw`(?: ?[:=] ?| is | [-\u2013;] |\] | )`;
 const APOSTROPHE = `['‘’]`;
 const NOT_A_DECIMAL = String.raw`(?![.,]\d(?!\d\d))`;
 // Foreign numbers vary in length, so "2031" ends one only once it has eleven digits.
@@ -117,7 +117,7 @@ const PATTERNS: [hint: RegExp, source: string, read: Reader][] = [
   ],
   [
     /\d{3}/,
-    String.raw`${PHONE_LABEL}${START}((?:(?<![#.]|pnm |\d,)\+?1[ .-]?)?(?:\(\d{3}\)|\d{3})[ ./‑–-]{0,3}\d{3}[ .‑–-]{0,3}\d{4}(?: ?(?:x|ext\.?) ?\d{1,5})?)${END}`,
+    String.raw`${PHONE_LABEL}${START}((?:(?<![#.]|pnm |\d,)\+?1[ .-]?)?(?:\(\d{3}\)|\d{3})[ ./\u2011\u2013-]{0,3}\d{3}[ .\u2011\u2013-]{0,3}\d{4}(?: ?(?:x|ext\.?) ?\d{1,5})?)${END}`,
     field('phone'),
   ],
   [
