@@ -11,7 +11,7 @@ it('ranks actives by PNMs matched, then by total score', () => {
     aMember('many', ['Golf', 'Chess', 'Baking', 'Jazz']),
   ];
   const ranked = rankActives({ members, pnms });
-  expect(ranked.map(({ member, matched }) => [member.id, matched.length])).toEqual([
+  expect(ranked.map(({ member, matchCount }) => [member.id, matchCount])).toEqual([
     ['many', 3],
     ['whole', 1],
     ['half', 1],
@@ -23,5 +23,5 @@ it('ranks actives by PNMs matched, then by total score', () => {
 it("lists an active's PNMs with the best match first", () => {
   const pnms = [aPnm('sam', ['Golf', 'Yoga']), aPnm('ava', ['Golf'])];
   const [ranked] = rankActives({ members: [aMember('kai', ['Golf'])], pnms });
-  expect(ranked?.matched.map(({ id }) => id)).toEqual(['ava', 'sam']);
+  expect(ranked?.matched().map(({ id }) => id)).toEqual(['ava', 'sam']);
 });

@@ -23,8 +23,10 @@ export function interestGroups(people: People): Groups {
     const interest = actives[0] && traitsOf(actives[0]).interests.get(key);
     return guests && interest ? [{ interest, members: actives, pnms: guests }] : [];
   });
-  const apartFrom = (holders: ReadonlyMap<string, unknown>) => (person: Person) =>
-    ![...traitsOf(person).interests.keys()].some((key) => holders.has(key));
+  const apartFrom = (holders: ReadonlyMap<string, unknown>) => (person: Person) => {
+    for (const key of traitsOf(person).interests.keys()) if (holders.has(key)) return false;
+    return true;
+  };
   return {
     groups: groups.sort((a, b) => sizeOf(b) - sizeOf(a) || compareText(a.interest, b.interest)),
     ungrouped: {

@@ -19,6 +19,34 @@ export interface Matches<Other> {
   alsoInCommon: Match<Other>[];
 }
 
+interface Overlap<Other> {
+  person: Other;
+  score: number;
+  sharedCount: number;
+  commonness: number;
+}
+
+const byOverlap = (a: Overlap<Person>, b: Overlap<Person>) =>
+  b.score - a.score || b.sharedCount - a.sharedCount || a.commonness - b.commonness;
+
+/** Other links cost more to find than overlaps, so only those who can make the list are checked. */
+function best<Other extends Person>(subject: Person, overlaps: Overlap<Other>[]): Match<Other>[] {
+  const last = overlaps.sort(byOverlap)[MAX_MATCHES - 1];
+  const mine = traitsOf(subject);
+  return overlaps
+    .filter((overlap) => !last || byOverlap(overlap, last) <= 0)
+    .map((overlap) => ({ overlap, links: otherLinks(mine, traitsOf(overlap.person)) }))
+    .filter(({ overlap, links }) => overlap.sharedCount > 0 || links > 0)
+    .sort(
+      (a, b) =>
+        byOverlap(a.overlap, b.overlap) ||
+        b.links - a.links ||
+        compareText(a.overlap.person.id, b.overlap.person.id),
+    )
+    .slice(0, MAX_MATCHES)
+    .map(({ overlap: { person } }) => ({ person, ...commonGroundOf(subject, person) }));
+}
+
 function rank<Other extends Person>(
   subject: Person,
   others: readonly Other[],
@@ -29,35 +57,19 @@ function rank<Other extends Person>(
   const holderCount = (key: string) =>
     (memberHolders.get(key)?.length ?? 0) + (pnmHolders.get(key)?.length ?? 0);
 
-  const ranked = others
-    .map((person) => {
-      const theirs = traitsOf(person);
-      const keys = sharedKeys(mine, theirs);
-      return {
-        person,
-        strong: isMatch(keys.length, mine, theirs),
-        score: jaccard(keys.length, mine, theirs),
-        sharedCount: keys.length,
-        commonness: keys.reduce((sum, key) => sum + holderCount(key), 0),
-        links: otherLinks(mine, theirs),
-      };
-    })
-    .filter(({ sharedCount, links }) => sharedCount > 0 || links > 0)
-    .sort(
-      (a, b) =>
-        b.score - a.score ||
-        b.sharedCount - a.sharedCount ||
-        a.commonness - b.commonness ||
-        b.links - a.links ||
-        compareText(a.person.id, b.person.id),
-    );
-
-  const best = (strong: boolean) =>
-    ranked
-      .filter((entry) => entry.strong === strong)
-      .slice(0, MAX_MATCHES)
-      .map(({ person }) => ({ person, ...commonGroundOf(subject, person) }));
-  return { matches: best(true), alsoInCommon: best(false) };
+  const strong: Overlap<Other>[] = [];
+  const weak: Overlap<Other>[] = [];
+  for (const person of others) {
+    const theirs = traitsOf(person);
+    const keys = sharedKeys(mine, theirs);
+    (isMatch(keys.length, mine, theirs) ? strong : weak).push({
+      person,
+      score: jaccard(keys.length, mine, theirs),
+      sharedCount: keys.length,
+      commonness: keys.reduce((sum, key) => sum + holderCount(key), 0),
+    });
+  }
+  return { matches: best(subject, strong), alsoInCommon: best(subject, weak) };
 }
 
 /** Ties go to more shared interests, then to those that fewer people in the chapter have. */

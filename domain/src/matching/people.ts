@@ -3,7 +3,7 @@ import { isCut } from '../chapters/stages';
 import type { Rsvp, RushEvent } from '../events/schema';
 import { isCurrent, type Member } from '../members/schema';
 import type { Pnm } from '../pnms/schema';
-import { cachedPerObject, traitsOf, type Person, type Traits } from './traits';
+import { cachedPerObject, traitsOf, type Person } from './traits';
 
 /** Pass the same arrays from call to call: what is worked out from them is kept. */
 export interface People {
@@ -76,20 +76,25 @@ const holdersOf = cachedPerObject(
 export const holdersAmong = <Holder extends Person>(people: readonly Holder[]) =>
   holdersOf(people) as ReadonlyMap<string, readonly Holder[]>;
 
-const traitsAmong = cachedPerObject((people: readonly Person[]) => people.map(traitsOf));
+const interestCounts = cachedPerObject((people: readonly Person[]) =>
+  Uint16Array.from(people, (person) => traitsOf(person).interests.size),
+);
 
-/** Visits, in their order, those who share any interest with the person, and says how many. */
+/** Visits those who share any interest with the person: how many, and of how many in all. */
 export function forEachSharer<Other extends Person>(
   person: Person,
   others: readonly Other[],
-  visit: (sharedCount: number, traits: Traits, other: Other) => void,
+  visit: (sharedCount: number, allCount: number, other: Other) => void,
 ): void {
-  const [places, traits] = [placesAmong(others), traitsAmong(others)];
-  const counts = new Uint16Array(others.length);
-  for (const key of traitsOf(person).interests.keys()) {
-    for (const place of places.get(key) ?? []) counts[place] = (counts[place] ?? 0) + 1;
+  const { interests } = traitsOf(person);
+  const [places, theirCounts] = [placesAmong(others), interestCounts(others)];
+  const sharedCounts = new Uint16Array(others.length);
+  for (const key of interests.keys()) {
+    for (const place of places.get(key) ?? []) sharedCounts[place] = (sharedCounts[place] ?? 0) + 1;
   }
-  counts.forEach((count, place) => {
-    if (count > 0) visit(count, traits[place] as Traits, others[place] as Other);
-  });
+  for (let place = 0; place < others.length; place++) {
+    const shared = sharedCounts[place];
+    if (shared)
+      visit(shared, interests.size + (theirCounts[place] ?? 0) - shared, others[place] as Other);
+  }
 }

@@ -10,17 +10,6 @@ export interface Person {
   major: string | null;
 }
 
-/** A person's details in the form in which they are compared. */
-export interface Traits {
-  /** Each interest's name by its key. */
-  interests: ReadonlyMap<string, string>;
-  /** The keys of the person's interests in each family. */
-  families: ReadonlyMap<string, readonly string[]>;
-  town: string;
-  region: string;
-  major: string;
-}
-
 const NO_MAJOR = /^(undecided|undeclared|none|n\/?a|tbd)$/;
 
 /** Rows and lists are replaced, never changed, so what is worked out from one stays true. */
@@ -35,18 +24,61 @@ export function cachedPerObject<Source extends object, Result>(
   };
 }
 
-export const traitsOf = cachedPerObject((person: Person): Traits => {
-  const interests = new Map(person.interests.map((name) => [interestKey(name), name]));
+/** Far more than a chapter has, so that only a server with many chapters ever starts afresh. */
+const MOST_KEYS_KEPT = 20_000;
+const keysByName = new Map<string, string>();
+
+/** Thousands of people share a few hundred interests. */
+function keyOf(name: string): string {
+  let key = keysByName.get(name);
+  if (key === undefined) {
+    if (keysByName.size === MOST_KEYS_KEPT) keysByName.clear();
+    keysByName.set(name, (key = interestKey(name)));
+  }
+  return key;
+}
+
+function familiesIn(interests: ReadonlyMap<string, string>) {
   const families = new Map<string, string[]>();
   for (const [key, name] of interests) {
     for (const family of familiesOf(name)) {
       families.set(family, [...(families.get(family) ?? []), key]);
     }
   }
+  return families;
+}
+
+function backgroundOf(person: Person) {
   const [town = '', region = ''] = (person.hometown ?? '').replaceAll('.', '').split(',').map(fold);
   const major = fold(person.major ?? '');
-  return { interests, families, town, region, major: NO_MAJOR.test(major) ? '' : major };
-});
+  return { town, region, major: NO_MAJOR.test(major) ? '' : major };
+}
+
+/**
+ * A person's details in the form in which they are compared. Scores and groups need only the
+ * interests, so the rest is worked out when first asked for.
+ */
+export class Traits {
+  /** Each interest's name by its key. */
+  readonly interests = new Map<string, string>();
+  private knownFamilies: ReadonlyMap<string, readonly string[]> | undefined;
+  private knownBackground: ReturnType<typeof backgroundOf> | undefined;
+
+  constructor(private readonly person: Person) {
+    for (const name of person.interests) this.interests.set(keyOf(name), name);
+  }
+
+  /** The keys of the person's interests in each family. */
+  get families() {
+    return (this.knownFamilies ??= familiesIn(this.interests));
+  }
+
+  get background() {
+    return (this.knownBackground ??= backgroundOf(this.person));
+  }
+}
+
+export const traitsOf = cachedPerObject((person: Person) => new Traits(person));
 
 /** "tx" abbreviates "texas": the same first letter, and the rest in order. */
 function abbreviates(short: string, long: string): boolean {
@@ -56,9 +88,10 @@ function abbreviates(short: string, long: string): boolean {
 }
 
 /** "Austin" is "Austin, TX" and "Austin, Texas"; "Portland, OR" is not "Portland, ME". */
-export const sameHometown = (a: Traits, b: Traits): boolean =>
+export const sameHometown = ({ background: a }: Traits, { background: b }: Traits): boolean =>
   a.town !== '' &&
   a.town === b.town &&
   (!a.region || !b.region || abbreviates(a.region, b.region) || abbreviates(b.region, a.region));
 
-export const sameMajor = (a: Traits, b: Traits): boolean => a.major !== '' && a.major === b.major;
+export const sameMajor = ({ background: a }: Traits, { background: b }: Traits): boolean =>
+  a.major !== '' && a.major === b.major;

@@ -1,8 +1,7 @@
 import type { Attendance } from '../attendance/schema';
 import { groupBy } from '../common/lists';
 import { forEachSharer, inPlay } from '../matching/people';
-import { jaccard } from '../matching/score';
-import { traitsOf } from '../matching/traits';
+import { scoreOf } from '../matching/score';
 import type { Member } from '../members/schema';
 import type { Note } from '../notes/schema';
 import type { Pnm } from '../pnms/schema';
@@ -34,10 +33,9 @@ export interface RankerInput {
 /** The mean of the PNM's three best scores with members who list interests. */
 function interestMatch(pnm: Pnm, members: readonly Member[]): number | null {
   if (pnm.interests.length === 0 || members.length === 0) return null;
-  const mine = traitsOf(pnm);
   let best: number[] = [];
-  forEachSharer(pnm, members, (count, theirs) => {
-    const score = jaccard(count, mine, theirs);
+  forEachSharer(pnm, members, (count, all) => {
+    const score = scoreOf(count, all);
     if (score > (best[BEST_MATCHES - 1] ?? 0))
       best = [...best, score].sort((a, b) => b - a).slice(0, BEST_MATCHES);
   });

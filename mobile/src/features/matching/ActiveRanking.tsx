@@ -25,7 +25,7 @@ export function ActiveRanking({ people, header }: { people: People; header: Reac
             card
             chevron
             person={active.member}
-            subtitle={`Matches ${plural(active.matched.length, 'PNM')}`}
+            subtitle={`Matches ${plural(active.matchCount, 'PNM')}`}
             onPress={() => setOpen(active)}
           >
             <SharedInterests names={active.shared} />
@@ -42,7 +42,7 @@ export function ActiveRanking({ people, header }: { people: People; header: Reac
       {open && (
         <PeopleSheet
           title={`PNMs for ${open.member.displayName}`}
-          people={{ members: [], pnms: open.matched }}
+          people={{ members: [], pnms: open.matched() }}
           onClose={() => setOpen(undefined)}
         />
       )}
