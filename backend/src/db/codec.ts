@@ -11,6 +11,7 @@ export type Cells = Record<string, unknown>;
 /** Lists and objects are stored as JSON text, and booleans as 0 or 1. */
 export function toCell(value: unknown): unknown {
   if (typeof value === 'boolean') return Number(value);
+  if (Array.isArray(value) && value.length === 0) return '[]';
   return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
 }
 
@@ -19,6 +20,9 @@ interface Codec<Row> {
   columns: string[];
   decode(cells: Cells): Row;
 }
+
+/** Most lists in a row are empty, and the parser is slow to start. */
+const fromJson = (text: string): unknown => (text === '[]' ? [] : JSON.parse(text));
 
 const kindOf = (field: z.core.$ZodType): string =>
   field instanceof z.ZodNullable ? kindOf(field.unwrap()) : field._zod.def.type;
@@ -31,7 +35,7 @@ function codecFor({ shape }: z.ZodObject): Codec<Cells> {
   return {
     columns,
     decode(cells) {
-      for (const column of json) cells[column] &&= JSON.parse(String(cells[column]));
+      for (const column of json) cells[column] &&= fromJson(String(cells[column]));
       for (const column of booleans)
         if (cells[column] !== null) cells[column] = Boolean(cells[column]);
       return cells;

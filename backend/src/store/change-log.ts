@@ -66,5 +66,5 @@ export async function logChanges(
   await prepared(db, 'move head', [chapterId, version], ([chapterId, version]) =>
     db.updateTable('heads').set({ version }).where('chapterId', '=', chapterId),
   );
-  return { ...head, version };
+  return { chapterId, tag: head.tag, version };
 }

@@ -57,7 +57,9 @@ export function parseOrRefuse<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  const result = schema.safeParse(input, { error: plainComplaint });
+  // Parsing with options is several times slower, so they are passed only to word a refusal.
+  const plain = schema.safeParse(input);
+  const result = plain.success ? plain : schema.safeParse(input, { error: plainComplaint });
   if (result.success) return result.data;
   const fields = fieldErrors(result.error);
   throw new Refusal(400, 'invalid', Object.values(fields)[0] ?? 'Check what you entered', fields);

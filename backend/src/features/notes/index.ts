@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { forbidden, invalid } from '@chapter/domain/api/refusal';
+import { timeOrdered } from '@chapter/domain/common/ids';
 import { readInterests } from '@chapter/domain/interests/reader';
 import { addNote, deleteNote, editNote, listNotes } from '@chapter/domain/notes/endpoints';
 import {
@@ -54,7 +55,8 @@ export const notes: Feature = {
     );
 
     api.write(addNote, {
-      async apply({ tx, actor, body: { id = randomUUID(), text = '', rating = null, ...body } }) {
+      async apply({ tx, actor, body }) {
+        const { id = timeOrdered(randomUUID(), Date.now()), text = '', rating = null } = body;
         const pnm = await requirePnm(tx, body.pnmId);
         const suggestedInterests = await readSuggestions(tx, body.suggestedInterests);
         await tx.create('notes', {
