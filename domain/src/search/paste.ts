@@ -18,7 +18,11 @@ interface Outcome<Row> {
   people: Row[];
 }
 
-const BULLET = /^(?:[-*•–] ?|\d{1,4}[.)] (?=\p{L}))/u;
+// The place in a numbered list is no PNM number: "1. 112" must not select PNM 1.
+const BULLET = /^(?:[-*•–] ?|\d{1,4}[.)] (?=\p{L}|#|\d+(?: \D|$)))/u;
+const DECORATION = /["“”\u2600-\u27bf\u2b50\ufe0f]|[\ud83c-\ud83e][\udc00-\udfff]/g;
+const SEPARATOR = / (?:and|&) |\||(?<=\d)\/(?=\d)/gi;
+const EMAIL = /[^\s<>(),;]{1,64}@[^\s<>(),;]{1,255}/;
 const NUMBER_LABEL = /\b(?:pnm|no\.|number) ?(?=#|\d)|# (?=\d)/gi;
 const isNumber = (word: string) => /\d/.test(word) && !word.includes('@') && !isSuffix(word);
 const wordsIn = (text: string) => text.split(/[\s()]+/).filter((word) => /[^-–:,#]/.test(word));
@@ -42,13 +46,19 @@ function resolverFor<Row extends Person>(pnms: readonly Row[]) {
   }
 
   return (text: string): Outcome<Row> => {
-    if (text.includes('@')) return { text, sure: true, people: sharing({ email: text }) };
+    if (text.includes('@'))
+      return { text, sure: true, people: sharing({ email: EMAIL.exec(text)?.[0] }) };
     if (isPhone(text)) {
       const people = sharing({ phone: text });
       if (people.length > 0) return { text, sure: true, people };
     }
     const words = wordsIn(text.replace(NUMBER_LABEL, ''));
-    const number = numberKey(words.filter(isNumber).join('').replace(/:/g, ''));
+    const number = numberKey(
+      words
+        .filter(isNumber)
+        .join('')
+        .replace(/:|\.0+$/g, ''),
+    );
     const name = words.filter((word) => !isNumber(word)).join(' ');
     const numbered = (number && byNumber.get(number)?.slice(0, MAX_PER_CLUE)) || [];
     if (!name) return { text, sure: true, people: numbered };
@@ -65,6 +75,13 @@ const isPhone = (text: string) =>
   phoneKey(text) !== null &&
   /^(?:\+[\d ().-]+|1?[ .-]?\(?\d{3}\)?[ .-]?\d{3}[ .-]?\d{4})$/.test(text);
 
+/** A spreadsheet's row is one person. Its later cells, such as a class year, are nobody's number. */
+function personInRow(cells: string[], names: string[]): string {
+  const [first = '', second = ''] = names;
+  const name = /[ @]/.test(first) || second.includes('@') ? [first] : [first, second];
+  return tidyLine([...cells.slice(0, 1).filter((cell) => cell !== first), ...name].join(' '));
+}
+
 /** A line is one person ("112, Stone, Ava") or a list of them ("112, 113, Ava Stone"). */
 function entriesOf(line: string): string[] {
   const cells = line
@@ -78,6 +95,8 @@ function entriesOf(line: string): string[] {
   const isOnePerson =
     names.length > 0 && numbers.length <= 1 && nameParts.length <= 2 && wholeNames.length < 2;
   if (isOnePerson) return [tidyLine(line)];
+  const isRow = line.includes('\t') && names.length > 0 && wholeNames.length < cells.length;
+  if (isRow) return [personInRow(cells, names)];
   if (line.includes(';')) return line.split(';').flatMap(entriesOf);
   return cells.flatMap((cell) => {
     const words = wordsIn(cell.replace(NUMBER_LABEL, ''));
@@ -93,7 +112,7 @@ export function selectByPaste<Row extends Person>(
   const resolve = resolverFor(pnms);
   const outcomes = text
     .split(/[\r\n]+/)
-    .map((line) => line.trim().replace(BULLET, ''))
+    .map((line) => line.replace(DECORATION, '').trim().replace(BULLET, '').replace(SEPARATOR, ','))
     .flatMap((line) => {
       const entries = entriesOf(line).map(resolve);
       // "van den Berg, Mary Kate" looks like a list of two until it is looked up.
