@@ -48,7 +48,7 @@ export const REMARKS = setOf(
   'legacy transfer student really very super so pretty kind kinda nice funny cool great shy ' +
     'quiet loud chill friendly outgoing smart tall good fit vibe vibes girl guy maybe seems wants ' +
     'gpa email phone class of in no needs at on for about by from invite back follow up call text came said asked ' +
-    'talked spoke chatted saw okay please tonight today yesterday aka alpha beta gamma kappa sigma theta lambda omega epsilon',
+    'talked spoke chatted saw okay alright yo next please tonight today yesterday aka alpha beta gamma kappa sigma theta lambda omega epsilon',
 );
 
 /** Pastimes that nobody is called, beyond those that end in "ing" or "ball". */

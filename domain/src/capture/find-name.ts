@@ -1,6 +1,13 @@
-import { ALSO_NAMES, NEVER_NAMES } from './cues';
+import { ALSO_NAMES } from './cues';
 import { isInitial, isParticle, isSecondGivenName, isSuffix, opensDoubleSurname } from './names';
-import { interestAt, knownPlaceAt, majorAt, townWithStateAt, type Line } from './phrases';
+import {
+  interestAt,
+  isSurelyAPastime,
+  knownPlaceAt,
+  majorAt,
+  townWithStateAt,
+  type Line,
+} from './phrases';
 import { follows, isCapitalised, isFree, isPlain, runEnd, type Span } from './sentence';
 
 const LONGEST_NAME = 7;
@@ -27,8 +34,7 @@ function otherFieldEnd(line: Line, at: number): number | null {
 function isNobodysName(line: Line, at: number): boolean {
   const word = line.words[at];
   if (!word || (at > 0 && isCapitalised(word)) || word.key.length < 3) return false;
-  if (NEVER_NAMES.has(word.key) || majorAt(line, at)?.value.isPastime === false) return true;
-  return /...(?:ing|ball)$/.test(word.key) && !!interestAt(line, at);
+  return majorAt(line, at)?.value.isPastime === false || isSurelyAPastime(line, at);
 }
 
 const isAcronym = (text: string) => /^[A-Z]{2,5}$/.test(text);
@@ -51,7 +57,12 @@ function continuesName(line: Line, start: number, at: number): boolean {
     isParticle(before.text) ||
     (at === start + 2 && (isInitial(before.text) || isSecondGivenName(before.text)));
   const otherEnd = otherFieldEnd(line, at);
-  if (otherEnd !== null) return expectsMore && otherEnd === at + 1 && alsoName(line, at);
+  if (otherEnd !== null) {
+    // The capital tells "Ji Woo Park" from someone who likes the park.
+    const isSurname =
+      at === start + 2 && isCapitalised(word) && !knownPlaceAt(line, at) && !majorAt(line, at);
+    return (expectsMore || isSurname) && otherEnd === at + 1 && alsoName(line, at);
+  }
   if (isParticle(word.text))
     return follows(words, at + 1) && (expectsMore || !townWithStateAt(line, at));
   const sameCase = isCapitalised(word) || !isCapitalised(before);

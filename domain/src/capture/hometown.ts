@@ -1,6 +1,7 @@
 import { setOf } from './names';
 import {
   interestAt,
+  isSurelyAPastime,
   knownPlaceAt,
   majorAt,
   titleCased,
@@ -24,21 +25,24 @@ const LANDSCAPE = setOf(
   'beach park lake lakes city falls springs hill hills creek river valley island mountain ' +
     'forest grove garden gardens rock heights village church',
 );
-/** Where someone can be from or live that is no hometown. */
+/** What can follow "from" or "lives in" and is no hometown. */
 const CAMPUS = setOf(
   'hall dorm dorms room floor tower towers apartment apartments house campus school high hs prep ' +
     'academy university college state camp class lab club team work orientation rush party event ' +
-    'night instagram insta',
+    'night instagram insta mr mrs ms dr',
 );
 
 /** A town that no table lists. Capitals or a word such as "lake" tell it from an interest. */
 function unlistedTownAt(line: Line, at: number): Match<string> | null {
   const { words } = line;
-  const opensTown = isCapitalised(words[at]) || LANDSCAPE.has(keyAfter(words, at + 1));
-  const belongs = (next: number) =>
-    isPlain(words, next) &&
-    (LANDSCAPE.has(words[next]?.key ?? '') ||
-      (!majorAt(line, next) && ((next === at && opensTown) || !interestAt(line, next))));
+  const isProperNoun = (next: number) =>
+    /^[A-Z][a-z]/.test(words[next]?.text ?? '') && (next === at || !isSurelyAPastime(line, next));
+  const belongs = (next: number) => {
+    if (!isPlain(words, next)) return false;
+    if (LANDSCAPE.has(words[next]?.key ?? '')) return true;
+    const opensTown = next === at && LANDSCAPE.has(keyAfter(words, at + 1));
+    return !majorAt(line, next) && (opensTown || isProperNoun(next) || !interestAt(line, next));
+  };
   if (!belongs(at)) return null;
   const end = runEnd(
     words,

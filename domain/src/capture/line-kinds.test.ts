@@ -22,6 +22,8 @@ describe('a hometown', () => {
     ['born and raised in Seattle', { hometown: 'Seattle' }],
     ['from upstate new york', { hometown: 'Upstate New York' }],
     ['from North Little Rock', { hometown: 'North Little Rock' }],
+    ['from Cape Cod', { hometown: 'Cape Cod' }],
+    ['from hoover al tennis', { hometown: 'Hoover, AL', interests: ['Tennis'] }],
     ['from Miami Beach', { hometown: 'Miami Beach' }],
     ['from crystal lake golf', { hometown: 'Crystal Lake', interests: ['Golf'] }],
   ])('is read from %j', adds);
@@ -34,6 +36,8 @@ describe('a hometown', () => {
     'wants to move to Chicago',
     'roommates with Georgia Hall',
     'w/ a hat',
+    'studied abroad in Spain',
+    'letter from Mrs. Adams',
   ])('is not read from %j', (rest) => adds(rest, noted(rest)));
 });
 
@@ -81,6 +85,7 @@ describe('the name', () => {
     ['Kelly Vu, wants to meet Sam Lee', 'Kelly|Vu', noted('wants to meet Sam Lee')],
     ['Denver Mills', 'Denver|Mills', {}],
     ['Denver Kelly Vu', 'Kelly|Vu', { hometown: 'Denver' }],
+    ['Ji Woo Park', 'Ji Woo|Park', {}],
     ['Guy Martin', 'Guy|Martin', {}],
     ['soccer player Diego Luna', 'Diego|Luna', { interests: ['Soccer'] }],
     ['jake golf', 'Jake|', { interests: ['Golf'] }],

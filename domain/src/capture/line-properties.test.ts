@@ -163,10 +163,23 @@ it('gives a whole reading for any text', () => {
   );
 });
 
-it.each(['a', '1', '1 ', 'a.', 'a@', 'a at ', 'a dot ', 'van ', 'from ', '(', ', ', 'Aa '])(
-  'finishes on a megabyte of %j',
-  (unit) => {
-    const { details } = readLine(unit.repeat(1e6 / unit.length), { now });
-    expect(details.at(-1).value.length).toBeGreaterThan(990_000);
-  },
-);
+it.each([
+  'a',
+  '1',
+  '1 ',
+  'a.',
+  'a@',
+  'a at ',
+  'a dot ',
+  'van ',
+  'from ',
+  '(',
+  ', ',
+  'Aa ',
+  'one ',
+  '*a',
+  '🏀',
+])('finishes on a megabyte of %j', (unit) => {
+  const { details } = readLine(unit.repeat(1e6 / unit.length), { now });
+  expect(details.at(-1).value.length).toBeGreaterThan(990_000);
+});

@@ -1,4 +1,5 @@
 import { knownInterest } from '../interests/reader';
+import { NEVER_NAMES } from './cues';
 import { majorsByForm, type Major } from './majors';
 import { capitalised } from './names';
 import { cityCalled, isCityIn, stateCalled, type State } from './places';
@@ -47,15 +48,24 @@ export const interestAt = ({ words, vocabulary }: Line, at: number): Match<strin
           : (knownInterest(textOf(words, at, end)) ?? vocabulary?.interests.get(key)),
       );
 
+/** A pastime that no person or town is called. */
+export function isSurelyAPastime(line: Line, at: number): boolean {
+  const key = line.words[at]?.key ?? '';
+  return NEVER_NAMES.has(key) || (/...(?:ing|ball)$/.test(key) && !!interestAt(line, at));
+}
+
 /** The state that completes the town in `start` to `end`. */
-function stateAfter(words: Sentence, start: number, end: number): Match<State> | null {
+function stateAfter(line: Line, start: number, end: number): Match<State> | null {
+  const { words } = line;
   if (!follows(words, end) && !follows(words, end, 'comma')) return null;
   const state = phraseAt(words, end, stateCalled);
   if (!state || isCityIn(keyOf(words, start, end), state.value)) return state;
   const typed = words[end]?.text ?? '';
   // "in", "or" and "me" are words too, unless in capitals or at the end of the clause.
   const isWord = /^(?:in|or|me|hi|ok|oh|la|de|al)$/i.test(typed) && typed !== state.value.code;
-  const goesOn = follows(words, state.end);
+  const turnsToAnotherField = () =>
+    !/^(?:in|or)$/i.test(typed) && !!(majorAt(line, state.end) ?? interestAt(line, state.end));
+  const goesOn = follows(words, state.end) && !(isWord && turnsToAnotherField());
   // In "Austin, Georgia Stone" the state is somebody's first name.
   const opensName = words[end]?.gap === 'comma' && typed.length > 2 && isPlain(words, state.end);
   return goesOn && (isWord || (opensName && /^\p{Lu}/u.test(words[state.end]?.text ?? '')))
@@ -69,13 +79,14 @@ export interface Town extends Match<string> {
 }
 
 /** A town and its state, written one way: "Austin, TX". */
-export function townWithStateAt({ words }: Line, at: number): Town | null {
+export function townWithStateAt(line: Line, at: number): Town | null {
+  const { words } = line;
   const last = runEnd(words, at, undefined, LONGEST_TOWN);
   let found: Town | null = null;
   for (let end = at + 1; end <= last; end++) {
     const key = keyOf(words, at, end);
     const city = cityCalled(key);
-    const state = stateAfter(words, at, end);
+    const state = stateAfter(line, at, end);
     const listed = !!state && isCityIn(key, state.value);
     const plain = words.slice(at, end).every((_, offset) => isPlain(words, at + offset));
     // "West Virginia" is a state, not a town called West.

@@ -36,13 +36,15 @@ function uncuedMajorAt(line: Line, at: number): Match<string> | null {
 }
 
 function uncuedPlaceAt(line: Line, at: number): Match<string> | null {
+  const { words } = line;
+  // "Studied abroad in Spain" and "a trip to Boston" name no hometown.
+  if (follows(words, at) && /^(?:in|to)$/.test(words[at - 1]?.text ?? '')) return null;
   const withState = townWithStateAt(line, at);
   if (withState && (withState.listed || !(interestAt(line, at) || majorAt(line, at))))
     return withState;
   const place = knownPlaceAt(line, at);
   if (!place) return null;
   // "Georgia Hall" and "Ohio State" only begin with a place.
-  const { words } = line;
   const goesOn =
     follows(words, place.end) && isCapitalised(words[place.end]) && isPlain(words, place.end);
   return goesOn && !interestAt(line, place.end) && !majorAt(line, place.end) ? null : place;

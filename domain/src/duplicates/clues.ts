@@ -37,11 +37,11 @@ function exactClues(person: Person): Clue[] {
 }
 
 /** Names that are a letter apart become equal when one or both lose a letter. */
-function spellingClues(first: string, last: string): Clue[] {
+function spellingClues(first: string, last: string, from = 0): Clue[] {
   const whole = `${first}/${last}`;
   if (whole.length > LONGEST_MISSPELT || /\d/.test(whole)) return [];
   const clues = [mutual('spelling', whole)];
-  for (let at = 0; at < whole.length; at++) {
+  for (let at = from; at < whole.length; at++) {
     const part = at < first.length ? first : last;
     if (at === first.length || part.length < 3 || whole[at] === whole[at - 1]) continue;
     clues.push(mutual('spelling', whole.slice(0, at) + whole.slice(at + 1)));
@@ -89,8 +89,12 @@ function nearClues(person: Person): Clue[] {
   const firstSounds = new Set([first, ...givenNames].map(soundOf));
   return [
     { reason: 'swapped', filed: `swapped:${first}/${last}`, sought: `swapped:${last}/${first}` },
-    ...spellingClues(first, last),
     ...givenNames.map((given) => mutual('nickname', `${given}/${last}`)),
+    ...spellingClues(first, last),
+    // Jess Nobel for Jessica Noble.
+    ...givenNames.flatMap((given) =>
+      given === first ? [] : spellingClues(given, last, given.length),
+    ),
     ...[...firstSounds].map((sound) => mutual('sound', `${sound}/${lastSound}`)),
     ...surnameClues(firstWords[0] ?? first, lastWords),
     ...firstNameClues(firstWords, last),

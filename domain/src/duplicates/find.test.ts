@@ -80,8 +80,10 @@ describe('a near miss', () => {
     ['Jacob|Smith', 'Jake|S.', 'initial'],
     ['Jacob|Smith', 'J.|Smith', 'initial'],
     ['Mary Kate|Stone', 'Katie|Stone', 'nickname'],
+    ['Jessica|Noble', 'Jess|Nobel', 'spelling'],
+    ['Luis Ángel|Pérez Soto', 'Luis|Perez', 'surname'],
     ['Hailey|Ross', 'Haleigh|Ross', 'sound'],
-    ['Michael|Torres', 'Mike|Tores', 'sound'],
+    ['Michael|Torres', 'Mike|Tores', 'spelling'],
     ['Kris|Phillips', 'Kriss|Filips', 'sound'],
   ])('is found between %s and %s', (a, b, reason) => {
     expect(likeness(person(a), person(b))).toEqual([['maybe', reason]]);
