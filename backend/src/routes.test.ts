@@ -21,13 +21,16 @@ async function prepare(sample: Sample, role: string) {
   const [method, pattern] = sample.route.split(' ');
   const ids = [...(call.ids ?? [])];
   const query = new URLSearchParams({ ...call.query, clientId: randomUUID() });
-  const path = `${pattern.replace(/:\w+/g, () => ids.shift())}?${query}`;
+  const path = pattern.replace(/:\w+/g, () => ids.shift());
   const version = async () => (await Replica.of(chapter.admin)).cursor;
   return {
     chapter,
     version,
     namesOurRows: /[\da-f]{8}-[\da-f]{4}/.test(JSON.stringify([call.ids, call.body])),
-    sendAs: (person) => person.send(method, path, call.body, call.headers),
+    sendAs: (person) => person.send(method, `${path}?${query}`, call.body, call.headers),
+    /** As the admin and with no `clientId`, so that each call is applied. */
+    sendWith: (fields) =>
+      chapter.admin.send(method, path, { ...call.body, ...fields }, call.headers),
   };
 }
 
@@ -92,5 +95,29 @@ describe.each(samples.map((sample) => [`${sample.route} ${sample.note ?? ''}`, s
       expect(JSON.stringify(foreign.body)).not.toContain(chapter.chapter.id);
       expect(await version()).toBe(before);
     });
+  },
+);
+
+test.each(
+  samples.filter(({ route }) => /^POST \/[\w-]+$/.test(route) && route !== 'POST /ai-sort'),
+)('$route keeps the id that the caller chose', async (sample) => {
+  const id = randomUUID();
+  const { sendWith } = await prepare(sample, 'admin');
+  expect(await sendWith({ id })).toMatchObject({ status: 200, body: { id } });
+});
+
+// Values that one database stores and the other rejects, or that mean something to an object.
+const ODD_VALUES = [null, '', 'a\u0000b', '\ud800', '__proto__', 2 ** 31, 1.5, [], ['a\u0000'], {}];
+
+test.each(samples.filter(({ route }) => declared.get(route).body?.shape))(
+  '$route accepts or refuses an odd value in any field, and never fails',
+  async (sample) => {
+    const { sendWith } = await prepare(sample, 'admin');
+    for (const field of Object.keys(declared.get(sample.route).body.shape)) {
+      for (const value of ODD_VALUES) {
+        const { status } = await sendWith({ [field]: value });
+        expect(status, JSON.stringify({ [field]: value })).toBeLessThan(500);
+      }
+    }
   },
 );

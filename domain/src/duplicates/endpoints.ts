@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from '../api/endpoint';
-import { ref, removed } from '../common/fields';
+import { ownId, ref, removed } from '../common/fields';
 import { pnm } from '../pnms/schema';
 import { mergePicks } from './merge';
 import { distinctPair } from './schema';
@@ -19,7 +19,7 @@ export const markDistinct = endpoint({
   path: '/distinct-pairs',
   summary: 'Remember that two profiles are not the same person',
   access: 'managePnms',
-  body: z.object({ pnmId: ref, otherId: ref }),
+  body: z.object({ id: ownId, pnmId: ref, otherId: ref }),
   answer: distinctPair,
 });
 

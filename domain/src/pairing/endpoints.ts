@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from '../api/endpoint';
-import { removed } from '../common/fields';
+import { ownId, removed } from '../common/fields';
 import { exportAllPnms } from '../spreadsheets/endpoints';
 import {
   bumpTeam,
@@ -128,7 +128,7 @@ export const addTeam = endpoint({
   path: '/bump-teams',
   summary: 'Make a bump team, its members in bump order',
   access: 'planPairings',
-  body: teamFields,
+  body: teamFields.extend({ id: ownId }),
   answer: bumpTeam,
 });
 

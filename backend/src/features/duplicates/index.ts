@@ -49,11 +49,11 @@ export const duplicates: Feature = {
     });
 
     api.write(markDistinct, {
-      async apply({ tx, body: { pnmId, otherId } }) {
+      async apply({ tx, body: { id = randomUUID(), pnmId, otherId } }) {
         await requirePair(tx, pnmId, otherId);
         const both = [pnmId, otherId];
         const [known] = await tx.list('distinctPairs', { pnmId: both, otherId: both });
-        return known?.id ?? tx.create('distinctPairs', { id: randomUUID(), pnmId, otherId });
+        return known?.id ?? tx.create('distinctPairs', { id, pnmId, otherId });
       },
       answer: theRow('distinctPairs'),
     });

@@ -47,24 +47,27 @@ export function dontPairRoutes(api: Api): void {
   api.write(deleteDontPair, removal('dontPairs'));
 }
 
-async function saveTeam(tx: Writer, team: BumpTeam): Promise<string> {
+async function checkedTeam(tx: Writer, team: BumpTeam): Promise<BumpTeam> {
   await requireMembers(tx, team.memberIds);
   checkTeam(team, await tx.list('bumpTeams'));
-  await tx.save('bumpTeams', [team]);
-  return team.id;
+  return team;
 }
 
 export function teamRoutes(api: Api): void {
   api.read(listTeams, ({ store }) => store.list('bumpTeams', {}, 'name'));
 
   api.write(addTeam, {
-    apply: ({ tx, body }) => saveTeam(tx, { id: randomUUID(), ...body }),
+    apply: async ({ tx, body: { id = randomUUID(), ...fields } }) =>
+      tx.create('bumpTeams', await checkedTeam(tx, { id, ...fields })),
     answer: theRow('bumpTeams'),
   });
 
   api.write(editTeam, {
-    apply: async ({ tx, params, body }) =>
-      saveTeam(tx, { ...(await tx.get('bumpTeams', params.id)), ...body }),
+    async apply({ tx, params, body }) {
+      const team = { ...(await tx.get('bumpTeams', params.id)), ...body };
+      await tx.save('bumpTeams', [await checkedTeam(tx, team)]);
+      return team.id;
+    },
     answer: theRow('bumpTeams'),
   });
 
