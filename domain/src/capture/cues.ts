@@ -8,7 +8,7 @@ const PHRASES: Record<Cue, string> = {
   firstName: 'first name',
   lastName: 'last name, surname',
   hometown:
-    'from, hometown, home town, grew up, lives, live, raised, born and raised, originally from, ' +
+    'from, hometown, home town, home is, grew up, lives, live, raised, born and raised, originally from, ' +
     'hails from, comes from, native of',
   major:
     'major, majors, major in, majors in, majoring, majoring in, double major in, ' +
@@ -18,7 +18,7 @@ const PHRASES: Record<Cue, string> = {
     'interested in, hobbies, hobby, fan of, obsessed with, really into, super into, big into, ' +
     'really likes, really loves, big fan of, huge fan of',
   aside:
-    'not, doesnt, does not, dont, isnt, never, hates, dislikes, knows, met at, met her, met him, ' +
+    'not, doesnt, does not, dont, isnt, never, hates, dislikes, scared of, afraid of, knows, met at, met her, met him, ' +
     'met them, friend, friends with, friends of, roommate, roommates, rooming, dating, sister, brother, cousin, mom, dad, ' +
     'went to, goes by, referred, note, notes, minor, minoring, allergic, works at, transfer from, ' +
     'transferred, transferring, transfer student from, looks like, seems like, would like, ' +
@@ -48,7 +48,7 @@ export const REMARKS = setOf(
   'legacy transfer student really very super so pretty kind kinda nice funny cool great shy ' +
     'quiet loud chill friendly outgoing smart tall good fit vibe vibes girl guy maybe seems wants ' +
     'gpa email phone class of in no needs at on for about by from invite back follow up call text came said asked ' +
-    'talked spoke chatted saw okay alright yo next please tonight today yesterday aka alpha beta gamma kappa sigma theta lambda omega epsilon',
+    'talked spoke chatted saw this ones okay alright yo next please tonight today yesterday aka alpha beta gamma kappa sigma theta lambda omega epsilon',
 );
 
 /** Pastimes that nobody is called, beyond those that end in "ing" or "ball". */

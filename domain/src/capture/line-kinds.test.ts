@@ -36,6 +36,7 @@ describe('a hometown', () => {
     'wants to move to Chicago',
     'roommates with Georgia Hall',
     'w/ a hat',
+    'her big is Madison',
     'studied abroad in Spain',
     'letter from Mrs. Adams',
   ])('is not read from %j', (rest) => adds(rest, noted(rest)));
@@ -53,6 +54,8 @@ describe('a cue after its value', () => {
     ['huge tennis fan', { interests: ['Tennis'] }],
   ])('is read in %j', adds);
 });
+
+it.each(['super sweet', 'scared of dogs'])('%j is no interest', (rest) => adds(rest, noted(rest)));
 
 describe('a number', () => {
   it.each([

@@ -24,6 +24,9 @@ const LONGEST_UNLISTED_INTEREST = 3;
 const OPENS_REMARK =
   /^(?:at|on|for|about|by|from|no|near|wants|needs|said|asked|came|works|worked|wears|wearing|wore|visited|moved|moving|born|lives)$/;
 
+/** "Super sweet" says what someone is like, not what they like. */
+const OPENS_TRAIT = /^(?:super|very|really|so|kinda|seems)$/;
+
 const has = (found: Found, field: TextField) =>
   found.findings.some((finding) => 'field' in finding && finding.field === field);
 
@@ -37,8 +40,8 @@ function uncuedMajorAt(line: Line, at: number): Match<string> | null {
 
 function uncuedPlaceAt(line: Line, at: number): Match<string> | null {
   const { words } = line;
-  // "Studied abroad in Spain" and "a trip to Boston" name no hometown.
-  if (follows(words, at) && /^(?:in|to)$/.test(words[at - 1]?.text ?? '')) return null;
+  // "Studied abroad in Spain" and "her big is Madison" name no hometown.
+  if (follows(words, at) && /^(?:in|to|is)$/.test(words[at - 1]?.text ?? '')) return null;
   const withState = townWithStateAt(line, at);
   if (withState && (withState.listed || !(interestAt(line, at) || majorAt(line, at))))
     return withState;
@@ -52,7 +55,8 @@ function uncuedPlaceAt(line: Line, at: number): Match<string> | null {
 
 /** Reads the longest hometown, major or interest that starts here, and answers where it ends. */
 function readKnown(line: Line, at: number, found: Found): number | null {
-  const interest = interestAt(line, at);
+  const isTrait = follows(line.words, at) && OPENS_TRAIT.test(line.words[at - 1]?.key ?? '');
+  const interest = isTrait ? null : interestAt(line, at);
   const major = has(found, 'major') ? null : uncuedMajorAt(line, at);
   const place = has(found, 'hometown') ? null : uncuedPlaceAt(line, at);
 
