@@ -26,7 +26,7 @@ export function blanksOnly(pnm: Pnm, edit: PnmEdit): PnmEdit {
   };
 }
 
-/** "Add these details to them": fills the blanks, and keeps each differing value as a detail. */
+/** An edit meant for another profile of the same person: fills blanks, and keeps what differs as details. */
 export function addedTo(pnm: Pnm, edit: PnmEdit): PnmEdit {
   const differing = conflictsBetween(pnm, edit).flatMap(({ field, b }) => keptAsDetail(field, b));
   return blanksOnly(pnm, { ...edit, details: [...(edit.details ?? []), ...differing] });

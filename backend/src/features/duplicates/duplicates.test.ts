@@ -113,7 +113,7 @@ describe('a late write to the merged-away id', () => {
     expect(await active.get(`/pnms/${other.id}`)).toMatchObject({ id: last.id, avgRating: 3 });
   });
 
-  it('only fills blanks when it is an edit', async () => {
+  it('only fills blanks when it is an edit, and keeps what differs as a detail', async () => {
     const { merge, survivor, other, exec } = await twoProfiles({ hometown: 'Austin', gpa: 3.4 });
     await merge();
     const edit = { hometown: 'Dallas', major: 'Biology', gpa: null, stage: 'Cut' };
@@ -123,6 +123,7 @@ describe('a late write to the merged-away id', () => {
       major: 'Biology',
       gpa: 3.4,
       stage: 'New',
+      details: [{ value: 'Dallas' }],
     });
   });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { conflict } from '@chapter/domain/api/refusal';
-import { blanksOnly } from '@chapter/domain/duplicates/fill';
+import { addedTo } from '@chapter/domain/duplicates/fill';
 import { duplicateIdsOf } from '@chapter/domain/duplicates/find';
 import { createdPnm } from '@chapter/domain/pnms/edit';
 import {
@@ -52,9 +52,7 @@ export const pnms: Feature = {
       async apply({ tx, params, body }) {
         const pnm = await requirePnm(tx, params.id);
         // An edit made to a profile that has since been merged must not undo the merge's choices.
-        await applyPnmEdits(tx, [
-          { pnm, edit: pnm.id === params.id ? body : blanksOnly(pnm, body) },
-        ]);
+        await applyPnmEdits(tx, [{ pnm, edit: pnm.id === params.id ? body : addedTo(pnm, body) }]);
         return pnm.id;
       },
       answer: async (store, id) => (await findPnm(store, id)) ?? { id },
