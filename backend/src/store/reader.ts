@@ -68,9 +68,12 @@ export class Reader {
     filter?: Filter<Rows[Name]>,
     orderBy?: keyof Rows[Name] & string,
   ): Promise<Rows[Name][]> {
-    const { viewer } = this;
     const rows = await this.listUnfiltered(name, filter, orderBy);
-    return viewer ? rows.filter((row) => sees(viewer, audienceOf(name, row))) : rows;
+    return rows.filter((row) => this.maySee(name, row));
+  }
+
+  protected maySee<Name extends CollectionName>(name: Name, row: Rows[Name]): boolean {
+    return !this.viewer || sees(this.viewer, audienceOf(name, row));
   }
 
   async find<Name extends CollectionName>(name: Name, id: string): Promise<Rows[Name] | undefined> {

@@ -19,13 +19,15 @@ export type SharedCommit = <Result>(
   work: (trx: Db) => Promise<Result>,
 ) => Promise<Result>;
 
-/** Lets requests join the batch for as long as each turn of the event loop brings more. */
-async function gather(queue: readonly Job[]): Promise<void> {
-  let seen;
-  do {
-    seen = queue.length;
-    await setImmediate();
-  } while (queue.length > seen && queue.length < MAX_BATCH);
+/** Resolves to a function that tells the caller how it went. */
+async function runApart(trx: Db, job: Job): Promise<() => void> {
+  await trx.executeQuery(SAVEPOINT);
+  const reply = await job.run(trx).catch(async (error: unknown) => {
+    await trx.executeQuery(ROLL_BACK);
+    return () => job.reject(error);
+  });
+  await trx.executeQuery(RELEASE);
+  return reply;
 }
 
 /**
@@ -35,30 +37,30 @@ async function gather(queue: readonly Job[]): Promise<void> {
 export function sharedCommit(db: Db): SharedCommit {
   const queues = new Map<string, Job[]>();
 
-  async function commit(batch: Job[]): Promise<void> {
-    const replies = await db.transaction().execute(async (trx) => {
-      const pending: (() => void)[] = [];
-      for (const job of batch) {
-        await trx.executeQuery(SAVEPOINT);
-        try {
-          pending.push(await job.run(trx));
-        } catch (error) {
-          await trx.executeQuery(ROLL_BACK);
-          pending.push(() => job.reject(error));
+  /** Work joins the open transaction for as long as each turn of the event loop brings more. */
+  async function commit(queue: Job[]): Promise<void> {
+    const batch = queue.splice(0, MAX_BATCH);
+    const replies: (() => void)[] = [];
+    try {
+      await db.transaction().execute(async (trx) => {
+        while (replies.length < batch.length) {
+          for (const job of batch.slice(replies.length)) replies.push(await runApart(trx, job));
+          await setImmediate();
+          batch.push(...queue.splice(0, MAX_BATCH - batch.length));
         }
-        await trx.executeQuery(RELEASE);
-      }
-      return pending;
-    });
+      });
+    } catch (error) {
+      return batch.forEach((job) => job.reject(error));
+    }
     for (const reply of replies) reply();
   }
 
   async function drain(key: string, queue: Job[]): Promise<void> {
     queues.set(key, queue);
     while (queue.length > 0) {
-      await gather(queue);
-      const batch = queue.splice(0, MAX_BATCH);
-      await commit(batch).catch((error: unknown) => batch.forEach((job) => job.reject(error)));
+      // Lets the requests that came with this one be read, and waiting reads have their turn.
+      await setImmediate();
+      await commit(queue);
     }
     queues.delete(key);
   }

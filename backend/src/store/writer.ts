@@ -9,9 +9,10 @@ import {
   type CollectionName,
   type Rows,
 } from '@chapter/domain/sync/collections';
-import { codecs } from '../db/codec';
+import { codecs, toCell, type Cells } from '../db/codec';
 import { inserter } from '../db/insert';
 import { isUniqueViolation } from '../db/open';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { Happenings, Reactions } from './reactions';
 import { Reader, type Filter } from './reader';
@@ -39,6 +40,7 @@ export class Writer extends Reader {
   readonly touched = new Map<string, Touch>();
   /** Run once this write is durable, and never if it fails. */
   readonly afterCommit: (() => void)[] = [];
+  private readonly created = new Map<string, unknown>();
 
   constructor(
     db: Db,
@@ -66,7 +68,35 @@ export class Writer extends Reader {
       throw conflict('id_taken', `That ${collections[name].noun} already exists`);
     }
     this.touch(name, [row], 0);
+    const stored = codecs[name].columns.map((column) => [column, (row as Cells)[column]]);
+    this.created.set(`${name}/${row.id}`, Object.fromEntries(stored));
     return row.id;
+  }
+
+  /** Most writes answer with the row that they have just made, which needs no reading back. */
+  override async find<Name extends CollectionName>(
+    name: Name,
+    id: string,
+  ): Promise<Rows[Name] | undefined> {
+    const row = this.created.get(`${name}/${id}`) as Rows[Name] | undefined;
+    return row && this.maySee(name, row) ? row : super.find(name, id);
+  }
+
+  /** Stores one changed field, which for a wide row costs half as much as `save`. */
+  async saveField<Name extends CollectionName>(
+    name: Name,
+    row: Rows[Name],
+    field: keyof Rows[Name] & string,
+  ): Promise<void> {
+    const values = [this.chapterId, row.id, toCell(row[field])];
+    await prepared(this.db, `save ${name} ${field}`, values, ([chapterId, id, cell]) =>
+      this.anyTable
+        .updateTable(name as string)
+        .set({ [field]: cell })
+        .where('chapterId', '=', chapterId)
+        .where('id', '=', id),
+    );
+    this.touch(name, [row], 0);
   }
 
   /** Rewrites the matching rows, whoever may see them. Returning the same row leaves it alone. */
@@ -123,6 +153,7 @@ export class Writer extends Reader {
     gone: number,
   ): void {
     for (const row of rows) {
+      this.created.delete(`${collection}/${row.id}`);
       const { group, ownerId } = audienceOf(collection, row);
       this.touched.set(`${collection}/${row.id}`, {
         collection,

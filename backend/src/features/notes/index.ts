@@ -34,7 +34,7 @@ async function refreshAverage(tx: Writer, pnm: Pnm): Promise<void> {
         .where('pnmId', '=', pnmId),
   );
   const avgRating = meanRating(ratings?.sum ?? 0, ratings?.count ?? 0);
-  if (avgRating !== pnm.avgRating) await tx.save('pnms', [{ ...pnm, avgRating }]);
+  if (avgRating !== pnm.avgRating) await tx.saveField('pnms', { ...pnm, avgRating }, 'avgRating');
 }
 
 const readSuggestions = async (tx: Writer, typed: string[] = []): Promise<string[]> =>
