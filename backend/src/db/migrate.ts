@@ -30,7 +30,7 @@ export async function migrate(db: Db, engine: Engine): Promise<void> {
       }
       for (const [name, up] of Object.entries(migrations)) {
         if (applied.includes(name)) continue;
-        await up(trx.schema, engine);
+        await up(trx.schema, engine, trx);
         await trx.insertInto('migrations').values({ name }).execute();
       }
     });

@@ -13,6 +13,7 @@ import { bids } from './012-bids';
 import { identities } from './013-identities';
 import { notifications } from './014-notifications';
 import { noteAuthors } from './015-note-authors';
+import { receiptOrder } from './016-receipt-order';
 import type { Migration } from './parts';
 
 export const migrations: Record<string, Migration> = {
@@ -31,4 +32,5 @@ export const migrations: Record<string, Migration> = {
   '013-identities': identities,
   '014-notifications': notifications,
   '015-note-authors': noteAuthors,
+  '016-receipt-order': receiptOrder,
 };

@@ -1,9 +1,13 @@
-import type { CreateTableBuilder, SchemaModule } from 'kysely';
+import type { CreateTableBuilder, QueryExecutorProvider, SchemaModule } from 'kysely';
 
 export type Engine = 'sqlite' | 'postgres';
 
 /** A released migration never changes; a later one alters what it made. */
-export type Migration = (schema: SchemaModule, engine: Engine) => Promise<void>;
+export type Migration = (
+  schema: SchemaModule,
+  engine: Engine,
+  db: QueryExecutorProvider,
+) => Promise<void>;
 
 const TYPES = {
   text: 'text',
