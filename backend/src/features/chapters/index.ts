@@ -7,6 +7,7 @@ import {
 import { planPnmStageEdit } from '@chapter/domain/chapters/stages';
 import { theId, theRow } from '../../http/handlers';
 import type { Feature } from '../feature';
+import { occupiedStages } from '../pnms/stage-names';
 import { entryRoutes } from './entry';
 import { changeChapter, removeChapter, replaceInviteCode } from './queries';
 
@@ -21,7 +22,7 @@ export const chapters: Feature = {
 
     api.write(setPnmStages, {
       async apply({ tx, body: { stages } }) {
-        const occupied = new Set((await tx.list('pnms')).map(({ stage }) => stage));
+        const occupied = await occupiedStages(tx);
         await tx.tell(
           'pnmStagesRenamed',
           planPnmStageEdit((await tx.chapter()).pnmStages, stages, occupied),

@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { editList } from '@chapter/domain/common/lists';
+import { chunked, editList } from '@chapter/domain/common/lists';
 import { endMerge, mergeInterests, settleSuggestions } from '@chapter/domain/interests/endpoints';
 import { addMerge, removeMerge } from '@chapter/domain/interests/merges';
 import { applyMerges, interestKey } from '@chapter/domain/interests/reader';
 import { saysSomething } from '@chapter/domain/notes/schema';
 import { theRow } from '../../http/handlers';
+import { ROWS_PER_STATEMENT, type Writer } from '../../store/writer';
 import { changeChapter } from '../chapters/queries';
 import type { Feature } from '../feature';
 import { applyPnmEdits, requirePnm } from '../pnms/queries';
@@ -17,6 +18,16 @@ const editing =
     return isDeepStrictEqual(edited, row[field]) ? row : { ...row, [field]: edited };
   };
 
+async function suggestingNoteIds({ db, chapterId }: Writer): Promise<string[]> {
+  const notes = await db
+    .selectFrom('notes')
+    .select('id')
+    .where('chapterId', '=', chapterId)
+    .where('suggestedInterests', '!=', '[]')
+    .execute();
+  return notes.map(({ id }) => id);
+}
+
 export const interests: Feature = {
   routes(api) {
     api.write(mergeInterests, {
@@ -25,7 +36,8 @@ export const interests: Feature = {
         const merged = (list: string[]) => applyMerges(list, interestMerges);
         await tx.update('pnms', {}, editing('interests', merged));
         await tx.update('members', {}, editing('interests', merged));
-        await tx.update('notes', {}, editing('suggestedInterests', merged));
+        for (const ids of chunked(await suggestingNoteIds(tx), ROWS_PER_STATEMENT))
+          await tx.update('notes', { id: ids }, editing('suggestedInterests', merged));
         return changeChapter(tx, { interestMerges });
       },
       answer: theRow('chapters'),

@@ -26,7 +26,7 @@ export interface Desk extends People {
 /** The draft as it stands today, with its people and the rules on them. */
 async function deskFor(store: Reader, stored: PairingDraft): Promise<Desk> {
   const people = inPlay({
-    members: await store.list('members'),
+    members: await store.list('members', { id: stored.memberIds }),
     pnms: await store.list('pnms', { id: stored.pnmIds }),
   });
   const dontPairs = await store.listUnfiltered('dontPairs');

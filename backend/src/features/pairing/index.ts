@@ -6,8 +6,8 @@ import { dontPairRoutes, teamRoutes } from './rule-routes';
 export const pairing: Feature = {
   reactions,
 
-  routes(api) {
-    planRoutes(api);
+  routes(api, { listings }) {
+    planRoutes(api, listings);
     dontPairRoutes(api);
     teamRoutes(api);
   },

@@ -21,6 +21,7 @@ import { MEDIA_TYPES } from '@chapter/domain/spreadsheets/schema';
 import type { Api } from '../../http/api';
 import { theId, theRow, type TaskCall } from '../../http/handlers';
 import { paced } from '../../paced';
+import type { Listings } from '../../store/listings';
 import type { Writer } from '../../store/writer';
 import { requireMembers } from '../members/queries';
 import { requirePnms } from '../pnms/queries';
@@ -28,7 +29,7 @@ import { openDraft, reviewDraft, reviewOf, saveDraft, undoDraft, type Desk } fro
 import { readProblem } from './problems';
 import { Solver, type Job } from './solver';
 
-function solvingRoutes(api: Api): void {
+function solvingRoutes(api: Api, listings: Listings): void {
   const solver = new Solver();
   api.app.addHook('onClose', () => solver.stop());
 
@@ -52,7 +53,7 @@ function solvingRoutes(api: Api): void {
       await requireMembers(store, body.memberIds);
       const named = body.pnmIds && (await requirePnms(store, body.pnmIds));
       const pnmIds = named?.filter((pnm) => !isCut(pnm)).map(({ id }) => id);
-      return readProblem(store, params.id, ({ listed, earlier }) =>
+      return readProblem(store, listings, params.id, ({ listed, earlier }) =>
         startPlan({ ...body, pnmIds }, listed, earlier),
       );
     });
@@ -62,7 +63,7 @@ function solvingRoutes(api: Api): void {
   api.task(repairPlan, async (call) => {
     const { params, body, read } = call;
     const work = await read((store) =>
-      readProblem(store, params.id, ({ earlier, ...rolls }) => {
+      readProblem(store, listings, params.id, ({ earlier, ...rolls }) => {
         if (!earlier) throw notFound('pairing plan');
         return changePeople(earlier, body, rolls);
       }),
@@ -76,8 +77,8 @@ async function editDraft(tx: Writer, eventId: string, edit: (desk: Desk) => Plan
   return saveDraft(tx, eventId, edit(desk), desk.draft.revision);
 }
 
-export function planRoutes(api: Api): void {
-  solvingRoutes(api);
+export function planRoutes(api: Api, listings: Listings): void {
+  solvingRoutes(api, listings);
 
   api.read(getDraft, ({ store, params }) => reviewDraft(store, params.id));
 

@@ -4,6 +4,7 @@ import type { Person } from '@chapter/domain/matching/traits';
 import type { Problem } from '@chapter/domain/pairing/fit';
 import type { Plan } from '@chapter/domain/pairing/schema';
 import { rollOf, upToDate, type Roll } from '@chapter/domain/pairing/setup';
+import type { Listings } from '../../store/listings';
 import type { Reader } from '../../store/reader';
 
 export interface Situation {
@@ -20,16 +21,31 @@ function chosen(people: readonly Person[], ids: readonly string[]): Person[] {
     .map(({ id, interests, hometown, major }) => ({ id, interests, hometown, major }));
 }
 
+/** Who in the plan has written about whom in it. */
+async function notesWithin(store: Reader, { pnmIds, memberIds }: Roll) {
+  if (pnmIds.length === 0) return [];
+  const authors = new Set(memberIds);
+  const notes = await store.db
+    .selectFrom('notes')
+    .select(['pnmId', 'authorId'])
+    .distinct()
+    .where('chapterId', '=', store.chapterId)
+    .where('pnmId', 'in', pnmIds)
+    .execute();
+  return notes.filter(({ authorId }) => authors.has(authorId));
+}
+
 /** Reads what the solver needs for the plan that `prepare` sets up, and the revision it builds on. */
 export async function readProblem(
   store: Reader,
+  listings: Listings,
   eventId: string,
   prepare: (situation: Situation) => Plan,
 ): Promise<{ problem: Problem; basedOn: number }> {
   const event = await store.get('events', eventId);
   const people = inPlay({
-    members: await store.list('members', {}, 'joinedAt'),
-    pnms: await store.list('pnms', {}, 'createdAt'),
+    members: await listings.read(store, 'members'),
+    pnms: await listings.read(store, 'pnms'),
   });
   const listed = peopleAt(event, {
     ...people,
@@ -43,12 +59,7 @@ export async function readProblem(
   const plan = prepare({ earlier, inPlay: everyone, listed: rollOf(listed) });
 
   const encounters = {
-    notes: await store.db
-      .selectFrom('notes')
-      .select(['pnmId', 'authorId'])
-      .distinct()
-      .where('chapterId', '=', store.chapterId)
-      .execute(),
+    notes: await notesWithin(store, plan),
     events: await store.list('events'),
     pairingPlans: await store.list('pairingPlans'),
   };

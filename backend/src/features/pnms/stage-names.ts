@@ -1,5 +1,15 @@
 import type { Writer } from '../../store/writer';
 
+export async function occupiedStages({ db, chapterId }: Writer): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('pnms')
+    .select('stage')
+    .distinct()
+    .where('chapterId', '=', chapterId)
+    .execute();
+  return new Set(rows.map(({ stage }) => stage));
+}
+
 /** Carries new stage names over to the PNMs in those stages and to the log of their moves. */
 export async function renameStages(
   tx: Writer,
