@@ -22,7 +22,12 @@ export function List<Item>(props: ListProps<Item>) {
   return (
     <View style={styles.fill}>
       {query ? <MatchList {...props} query={query} /> : null}
-      <View aria-hidden={Boolean(query)} style={[styles.fill, query ? styles.unseen : null]}>
+      <View
+        // A phone would otherwise move the list to another parent view whenever it is hidden.
+        collapsable={false}
+        aria-hidden={Boolean(query)}
+        style={[styles.fill, query ? styles.unseen : null]}
+      >
         <Browsed {...props} />
       </View>
     </View>

@@ -23,10 +23,12 @@ export function MatchList<Item>(props: ListContent<Item> & { query: string }) {
   const { cell, gutter, slot } = useSpacing(props);
   const screenful = Math.ceil(useWindowDimensions().height / LEAST_ROW_HEIGHT) * columns;
   const [scrolled, setScrolled] = useState({ query, rows: 0 });
-  const wanted = screenful + (scrolled.query === query ? scrolled.rows : 0);
+  const extra = scrolled.query === query ? scrolled.rows : 0;
+  const wanted = screenful + extra;
   const shown = useInSteps(
     useMemo(() => entries.slice(0, wanted), [entries, wanted]),
     ROWS_A_STEP * columns,
+    extra > 0,
   );
 
   const scroller = useRef<ScrollView>(null);
@@ -52,7 +54,8 @@ export function MatchList<Item>(props: ListContent<Item> & { query: string }) {
       style={StyleSheet.absoluteFill}
       contentContainerStyle={[gutter, columns > 1 && styles.grid]}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={100}
+      // Above 16, Android drops events, and the one that reaches the end may be among them.
+      scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => follow(nativeEvent)}
     >
       {slot(header)}
@@ -69,7 +72,8 @@ export function MatchList<Item>(props: ListContent<Item> & { query: string }) {
 
 const Cell = memo(function Cell(props: { style: ViewStyle; share: number; children: ReactNode }) {
   const { style, share, children } = props;
-  return <View style={share > 1 ? [style, { width: `${100 / share}%` }] : style}>{children}</View>;
+  // On a phone, shares that make exactly 100% can round to more, and the last one wraps.
+  return <View style={share > 1 ? [style, { width: `${99.9 / share}%` }] : style}>{children}</View>;
 });
 
 const styles = StyleSheet.create({ grid: { flexDirection: 'row', flexWrap: 'wrap' } });
