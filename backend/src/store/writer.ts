@@ -134,6 +134,11 @@ export class Writer extends Reader {
     this.touch(name, rows, 1);
   }
 
+  /** For PNMs changed by a query on `db`. Everyone sees every PNM, so their ids are enough. */
+  notePnmsChanged(pnms: readonly { id: string }[]): void {
+    this.touch('pnms', pnms as Rows['pnms'][], 0);
+  }
+
   /** Lets every feature keep its own rows in step with something that happens in this write. */
   async tell<Name extends keyof Happenings>(
     name: Name,

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Writer } from '../../store/writer';
 
 export async function occupiedStages({ db, chapterId }: Writer): Promise<Set<string>> {
@@ -19,10 +20,20 @@ export async function renameStages(
 ): Promise<void> {
   const renamed = (stage: string) => newNames.get(stage) ?? stage;
   const changing = [...newNames.keys()].filter((stage) => renamed(stage) !== stage);
-  await tx.update('pnms', { [field]: changing }, (pnm) => ({
-    ...pnm,
-    [field]: renamed(pnm[field]),
-  }));
+  if (changing.length === 0) return;
+  // Most PNMs can be in one stage, so they are renamed in place and not read out and saved again.
+  const newName = sql.join(
+    changing.map((stage) => sql`when ${stage} then ${renamed(stage)}`),
+    sql` `,
+  );
+  const moved = await tx.db
+    .updateTable('pnms')
+    .set(field, sql<string>`case ${sql.ref(field)} ${newName} end`)
+    .where('chapterId', '=', tx.chapterId)
+    .where(field, 'in', changing)
+    .returning('id')
+    .execute();
+  tx.notePnmsChanged(moved);
   await tx.update(log, {}, (move) =>
     changing.includes(move.fromStage) || changing.includes(move.toStage)
       ? { ...move, fromStage: renamed(move.fromStage), toStage: renamed(move.toStage) }
