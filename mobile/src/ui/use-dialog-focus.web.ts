@@ -31,7 +31,9 @@ export const useDialogFocus: UseDialogFocus = (dialog, onClose) => {
     document.addEventListener('keydown', onKeyDown, true);
     return () => {
       document.removeEventListener('keydown', onKeyDown, true);
-      if (opener instanceof HTMLElement && document.activeElement === document.body) opener.focus();
+      // A list may have recycled the opener into a row that is off the screen.
+      if (opener instanceof HTMLElement && document.activeElement === document.body)
+        opener.focus({ preventScroll: true });
     };
   }, [dialog, opener]);
 };
