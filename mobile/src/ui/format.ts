@@ -34,6 +34,10 @@ export function formatWhen(at: Instant, now: Instant = Date.now()): string {
   return `${formatDay(at, now)}, ${formatTime(at)}`;
 }
 
+/** "today, 7:00 PM", to follow a word such as "Due". */
+export const formatWhenInline = (at: Instant, now?: Instant): string =>
+  formatWhen(at, now).replace(/^(Yesterday|Today|Tomorrow)/, (day) => day.toLowerCase());
+
 /** "7:00 – 9:00 PM". An end on a later day is named: "9:00 PM – 1:00 AM Thu". */
 export function formatHours(start: Instant, end: Instant): string {
   const from = moment(start);

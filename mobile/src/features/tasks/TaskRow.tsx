@@ -12,7 +12,7 @@ import { Card } from '@/ui/Card';
 import { Checkbox } from '@/ui/Checkbox';
 import { Chip } from '@/ui/Chip';
 import { useFeedback } from '@/ui/feedback';
-import { formatNames, formatWhen } from '@/ui/format';
+import { formatNames, formatWhenInline } from '@/ui/format';
 import { Inline, Stack } from '@/ui/Layout';
 import { Meta } from '@/ui/Meta';
 import { PendingMark } from '@/ui/PendingMark';
@@ -72,7 +72,7 @@ export const TaskRow = memo(function TaskRow({ task, clock, shownOn }: TaskRowPr
           {dueAt && !isDone ? (
             <Meta
               icon="time-outline"
-              text={`Due ${formatWhen(dueAt, clock.now)}`}
+              text={`Due ${formatWhenInline(dueAt, clock.now)}`}
               hue={group === 'overdue' ? 'red' : undefined}
             />
           ) : null}

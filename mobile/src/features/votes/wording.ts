@@ -1,5 +1,5 @@
 import type { Choice, Outcome, Tally, Vote } from '@chapter/domain/votes/schema';
-import { formatWhen, joinFacts, plural } from '@/ui/format';
+import { formatWhenInline, joinFacts, plural } from '@/ui/format';
 import type { Hue } from '@/ui/theme';
 
 type Purpose = Vote['purpose'];
@@ -43,6 +43,8 @@ export const describeTally = ({ yes, no, abstain }: Tally): string =>
   joinFacts(`${yes} yes`, `${no} no`, `${abstain} abstained`);
 
 export function describeTiming({ openedAt, closesAt, closedAt }: Vote, now: number): string {
-  if (closedAt) return `Closed ${formatWhen(closedAt, now)}`;
-  return closesAt ? `Closes ${formatWhen(closesAt, now)}` : `Opened ${formatWhen(openedAt, now)}`;
+  if (closedAt) return `Closed ${formatWhenInline(closedAt, now)}`;
+  return closesAt
+    ? `Closes ${formatWhenInline(closesAt, now)}`
+    : `Opened ${formatWhenInline(openedAt, now)}`;
 }
