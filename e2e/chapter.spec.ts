@@ -55,7 +55,8 @@ test('acceptance 2: a second user joins by code as an active', async ({ chapter,
   await button(page, 'Save').click();
   await expect(page.getByText(/^Active · /)).toBeVisible();
 
-  await admin.getByRole('button', { name: /Morgan Diaz.*Active/ }).click();
+  await expect(admin.getByRole('heading', { name: 'Actives · 2' })).toBeVisible();
+  await admin.getByRole('button', { name: /Morgan Diaz/ }).click();
   await expect(admin.getByText('Austin, TX')).toBeVisible();
 });
 

@@ -11,7 +11,7 @@ export interface ScreenParams {
   Home: NoParams;
   Search: NoParams;
   More: NoParams;
-  Pnms: { stage?: string };
+  Pnms: { stage?: string; open?: string };
   Pnm: { id: string };
   AddPnm: { line?: string; eventId?: string };
   EditPnm: { id: string };
@@ -19,7 +19,7 @@ export interface ScreenParams {
   Merge: { id: string; otherId: string };
   PhotoQueue: { eventId?: string };
   Import: { eventId?: string };
-  Events: NoParams;
+  Events: { open?: string };
   Event: { id: string };
   EditEvent: {
     id?: string;
@@ -31,7 +31,7 @@ export interface ScreenParams {
   Door: { eventId: string };
   Tasks: NoParams;
   EditTask: { id?: string; eventId?: string; pnmId?: string; assigneeId?: string };
-  Members: NoParams;
+  Members: { open?: string };
   Member: { id: string };
   MyInterests: NoParams;
   Interests: NoParams;

@@ -1,9 +1,11 @@
 import { groupBy } from '@chapter/domain/common/lists';
 import { byStart, eventsIn, type EventView } from '@chapter/domain/events/schedule';
 import { EVENT_TYPES, overlaps, type Period, type RushEvent } from '@chapter/domain/events/schema';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useCan, useMe, useRows, useRowsBy } from '@/data/hooks';
+import type { ScreenProps } from '@/navigation/screen';
 import { useNavigator } from '@/navigation/use-navigator';
+import { useOpenItem } from '@/navigation/use-open-item';
 import { ActionSheet } from '@/ui/ActionSheet';
 import { Chip } from '@/ui/Chip';
 import { ChipRow } from '@/ui/ChipRow';
@@ -13,7 +15,6 @@ import { formatDay, formatLongDay } from '@/ui/format';
 import { List } from '@/ui/List';
 import { Page } from '@/ui/Page';
 import { SplitView } from '@/ui/SplitView';
-import { useIsWide } from '@/ui/use-is-wide';
 import { useNow } from '@/ui/use-now';
 import { isoOf } from './days';
 import { EventDetails } from './EventPage';
@@ -29,9 +30,9 @@ const VIEWS: { view: EventView; label: string; nothing: string }[] = [
 
 const idOf = ({ id }: RushEvent) => id;
 
-export function EventList() {
+export function EventList({ params }: ScreenProps<'Events'>) {
   const { navigate } = useNavigator();
-  const isWide = useIsWide();
+  const { openId, open, close } = useOpenItem('Event', params.open);
   const canPlan = useCan('manageEvents');
   const me = useMe();
   const now = useNow();
@@ -41,7 +42,6 @@ export function EventList() {
   const [day, setDay] = useState<Period | null>(null);
   const [type, setType] = useState<RushEvent['type']>();
   const [choosingType, setChoosingType] = useState(false);
-  const [openId, setOpenId] = useState<string>();
 
   const events = all.filter((event) => !type || event.type === type);
   const goingTo = new Set(replies.filter(({ going }) => going).map(({ eventId }) => eventId));
@@ -50,15 +50,11 @@ export function EventList() {
     : eventsIn(view, events, { now: isoOf(now), memberId: me.id, goingTo });
   const days = groupBy(shown, ({ startAt }) => formatDay(startAt, now));
   const opened = all.find(({ id }) => id === openId);
-  const open = useCallback(
-    (id: string) => (isWide ? setOpenId(id) : navigate('Event', { id })),
-    [isWide, navigate],
-  );
 
   function whyEmpty() {
     if (all.length === 0) {
       const message = canPlan
-        ? 'Plan the first one, and the whole chapter sees it.'
+        ? 'Plan one, and the whole chapter sees it.'
         : 'They show here as soon as an exec plans one.';
       return { title: 'No events yet', message };
     }
@@ -104,12 +100,7 @@ export function EventList() {
         sections={[...days].map(([title, items]) => ({ title, items }))}
         keyOf={idOf}
         renderItem={(event) => (
-          <EventSummary
-            event={event}
-            now={now}
-            selected={isWide && event === opened}
-            onOpen={open}
-          />
+          <EventSummary event={event} now={now} selected={event === opened} onOpen={open} />
         )}
         empty={<EmptyState icon="calendar-outline" {...whyEmpty()} />}
       />
@@ -137,7 +128,7 @@ export function EventList() {
   return (
     <SplitView
       list={list}
-      detail={opened && <EventDetails key={opened.id} event={opened} />}
+      detail={opened && <EventDetails key={opened.id} event={opened} onDeleted={close} />}
       empty={
         <EmptyState
           icon="calendar-outline"

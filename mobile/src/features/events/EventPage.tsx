@@ -23,7 +23,7 @@ export function EventPage({ params }: ScreenProps<'Event'>) {
   return event ? <EventDetails event={event} onDeleted={goBack} /> : <EventGone />;
 }
 
-export function EventDetails({ event, onDeleted }: { event: RushEvent; onDeleted?(): void }) {
+export function EventDetails({ event, onDeleted }: { event: RushEvent; onDeleted(): void }) {
   const { navigate } = useNavigator();
   const canManage = useCan('manageEvents');
   const phase = phaseOf(event, isoOf(useNow()));

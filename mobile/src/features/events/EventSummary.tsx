@@ -17,7 +17,7 @@ interface EventSummaryProps {
   event: RushEvent;
   now: number;
   selected: boolean;
-  onOpen(id: string): void;
+  onOpen(event: RushEvent): void;
 }
 
 export const EventSummary = memo(function EventSummary(props: EventSummaryProps) {
@@ -41,7 +41,7 @@ export const EventSummary = memo(function EventSummary(props: EventSummaryProps)
     <Card
       stripe={hue}
       selected={selected}
-      onPress={() => onOpen(event.id)}
+      onPress={() => onOpen(event)}
       footer={
         overlaps(event, dayAround(now)) && (
           <Button

@@ -13,7 +13,7 @@ const event = sampleEvent({
 const rows = { events: [event] };
 
 test('the list opens an event', async () => {
-  const { opened } = await renderScreen(<EventList />, { rows });
+  const { opened } = await renderScreen(<EventList params={{}} />, { rows });
   await press(/Taco night/);
   expect(opened).toEqual([{ name: 'Event', params: { id: event.id } }]);
 });

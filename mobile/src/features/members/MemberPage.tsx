@@ -16,10 +16,15 @@ import { RemoveMember } from './RemoveMember';
 import { RolePicker } from './RolePicker';
 
 export function MemberPage({ params }: ScreenProps<'Member'>) {
-  const member = useRow('members', params.id);
-  const isMe = useMe().id === params.id;
+  const { backTo } = useNavigator();
+  return <MemberDetails id={params.id} onGone={() => backTo('Members')} />;
+}
+
+export function MemberDetails({ id, onGone }: { id: string; onGone(): void }) {
+  const member = useRow('members', id);
+  const isMe = useMe().id === id;
   const canManage = useCan('manageMembers');
-  const { navigate, backTo } = useNavigator();
+  const { navigate } = useNavigator();
 
   if (!member || !isCurrent(member)) {
     return (
@@ -29,7 +34,7 @@ export function MemberPage({ params }: ScreenProps<'Member'>) {
           title={`${member?.displayName ?? 'This person'} isn't in the chapter`}
           message={member ? 'Their notes and ballots are kept.' : 'The link may be wrong.'}
         >
-          <Button label="See all members" onPress={() => backTo('Members')} />
+          <Button label="See all members" onPress={onGone} />
         </EmptyState>
       </Page>
     );
@@ -59,7 +64,7 @@ export function MemberPage({ params }: ScreenProps<'Member'>) {
         )}
       </Section>
       <MemberDuties memberId={member.id} />
-      {canManage && !isMe && <RemoveMember member={member} />}
+      {canManage && !isMe && <RemoveMember member={member} onRemoved={onGone} />}
     </Page>
   );
 }

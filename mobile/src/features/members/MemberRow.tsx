@@ -6,18 +6,26 @@ import { Pill } from '@/ui/Pill';
 import { Row } from '@/ui/Row';
 import { ROLE_LOOKS } from './role-looks';
 
-export const MemberRow = memo(function MemberRow({ member }: { member: Member }) {
+interface MemberRowProps {
+  member: Member;
+  selected?: boolean;
+  /** In place of opening the member's own screen. */
+  onOpen?(member: Member): void;
+}
+
+export const MemberRow = memo(function MemberRow({ member, selected, onOpen }: MemberRowProps) {
   const { navigate } = useNavigator();
   const { label, hue } = ROLE_LOOKS[member.role];
   return (
     <Row
       card
       compact
+      selected={selected}
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
       subtitle={member.interests.join(', ') || 'No interests yet'}
-      status={<Pill label={label} hue={hue} />}
-      onPress={() => navigate('Member', { id: member.id })}
+      status={member.role !== 'active' && <Pill label={label} hue={hue} />}
+      onPress={() => (onOpen ? onOpen(member) : navigate('Member', { id: member.id }))}
     />
   );
 });

@@ -1,13 +1,16 @@
 import { removeMember } from '@chapter/domain/members/endpoints';
 import type { Member } from '@chapter/domain/members/schema';
 import { useClient } from '@/data/hooks';
-import { useNavigator } from '@/navigation/use-navigator';
 import { Button } from '@/ui/Button';
 import { useFeedback } from '@/ui/feedback';
 
-export function RemoveMember({ member: { id, displayName } }: { member: Member }) {
+interface RemoveMemberProps {
+  member: Member;
+  onRemoved(): void;
+}
+
+export function RemoveMember({ member: { id, displayName }, onRemoved }: RemoveMemberProps) {
   const client = useClient();
-  const { goBack } = useNavigator();
   const { confirm, attempt } = useFeedback();
 
   async function remove() {
@@ -19,7 +22,7 @@ export function RemoveMember({ member: { id, displayName } }: { member: Member }
       danger: true,
     });
     const call = () => client.call(removeMember, { params: { id } });
-    if (confirmed && (await attempt(call, `${displayName} was removed`))) goBack();
+    if (confirmed && (await attempt(call, `${displayName} was removed`))) onRemoved();
   }
 
   return (

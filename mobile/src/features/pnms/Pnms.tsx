@@ -1,25 +1,17 @@
-import type { Pnm } from '@chapter/domain/pnms/schema';
-import { useCallback, useState } from 'react';
 import type { ScreenProps } from '@/navigation/screen';
 import { useNavigator } from '@/navigation/use-navigator';
+import { useOpenItem } from '@/navigation/use-open-item';
 import { EmptyState } from '@/ui/EmptyState';
 import { SplitView } from '@/ui/SplitView';
-import { useIsWide } from '@/ui/use-is-wide';
 import { PnmList } from './list/PnmList';
 import { PnmPage } from './profile/PnmPage';
 
 export function Pnms({ params }: ScreenProps<'Pnms'>) {
-  const { navigate } = useNavigator();
-  const isWide = useIsWide();
-  const [openId, setOpenId] = useState<string>();
-  const open = useCallback(
-    ({ id }: Pnm) => (isWide ? setOpenId(id) : navigate('Pnm', { id })),
-    [isWide, navigate],
-  );
+  const { openId, open, close } = useOpenItem('Pnm', params.open);
   return (
     <SplitView
-      list={<PnmList stage={params.stage} openId={isWide ? openId : undefined} onOpen={open} />}
-      detail={openId && <PnmPage key={openId} id={openId} onGone={() => setOpenId(undefined)} />}
+      list={<PnmList stage={params.stage} openId={openId} onOpen={open} />}
+      detail={openId && <PnmPage key={openId} id={openId} onGone={close} />}
       empty={
         <EmptyState
           icon="person-outline"
