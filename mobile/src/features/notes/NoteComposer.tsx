@@ -4,12 +4,11 @@ import { Keyboard } from 'react-native';
 import { useClient } from '@/data/hooks';
 import { haptic } from '@/device/haptics';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { useFeedback } from '@/ui/feedback';
 import { complaintAbout, NoteFields } from './NoteFields';
 import { useNoteDraft } from './use-note-draft';
 
-export function NoteComposer({ pnm }: { pnm: Pnm }) {
+export function NoteComposer({ pnm, onAdded }: { pnm: Pnm; onAdded?(): void }) {
   const client = useClient();
   const { attempt } = useFeedback();
   const [draft, setDraft] = useNoteDraft(pnm);
@@ -23,20 +22,19 @@ export function NoteComposer({ pnm }: { pnm: Pnm }) {
     setDraft(null);
     haptic('success');
     Keyboard.dismiss();
+    onAdded?.();
   }
 
   return (
-    <Card>
-      <NoteFields
-        value={draft}
-        error={error}
-        placeholder={`How was your talk with ${pnm.firstName}?`}
-        onChange={(next) => {
-          setDraft(next);
-          setError(undefined);
-        }}
-        action={<Button label="Add note" small onPress={add} />}
-      />
-    </Card>
+    <NoteFields
+      value={draft}
+      error={error}
+      placeholder={`How was your talk with ${pnm.firstName}?`}
+      onChange={(next) => {
+        setDraft(next);
+        setError(undefined);
+      }}
+      action={<Button label="Add note" small onPress={add} />}
+    />
   );
 }

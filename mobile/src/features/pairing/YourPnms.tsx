@@ -63,7 +63,7 @@ export function YourPnms({ eventId }: { eventId?: string }) {
       )}
       {noting && (
         <Sheet visible title={`Note on ${fullName(noting)}`} onClose={() => setNotingId(undefined)}>
-          <NoteComposer pnm={noting} />
+          <NoteComposer pnm={noting} onAdded={() => setNotingId(undefined)} />
         </Sheet>
       )}
     </Section>

@@ -3,6 +3,7 @@ import { fullName, type Pnm } from '@chapter/domain/pnms/schema';
 import { useCan, useClient, useRow } from '@/data/hooks';
 import { useNavigator } from '@/navigation/use-navigator';
 import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
 import { useFeedback } from '@/ui/feedback';
 import { IconButton } from '@/ui/IconButton';
 import { Stack } from '@/ui/Layout';
@@ -56,7 +57,9 @@ export function PnmPage({ id, onGone }: PnmPageProps) {
     >
       <Stack gap="lg" {...part('Notes')}>
         <ProfileCard pnm={pnm} />
-        <NoteComposer pnm={pnm} />
+        <Card>
+          <NoteComposer pnm={pnm} />
+        </Card>
         <RecentNotes pnm={pnm} />
         <PnmThreadLink pnm={pnm} />
       </Stack>
