@@ -1,6 +1,6 @@
+import { inNameOrder } from '@chapter/domain/attendance/door';
 import { explainPairs, unpairedIn, type Explained } from '@chapter/domain/pairing/review';
 import type { DraftPair } from '@chapter/domain/pairing/schema';
-import { inReadingOrder } from '@chapter/domain/pairing/share';
 import type { Pnm } from '@chapter/domain/pnms/schema';
 import { useMemo } from 'react';
 import type { Desk } from './use-plan';
@@ -25,14 +25,12 @@ export function useSeats(desk: Desk, rotation: number): Seat[] {
       draft.pairs.filter((pair) => pair.rotation === rotation),
       desk,
     );
-    return [
-      ...unpaired,
-      ...inReadingOrder(pairs).map((pair) => ({
-        rotation,
-        pnm: pair.pnm,
-        reason: pair.reason,
-        pair,
-      })),
-    ];
+    // By the PNM, whose name leads the row, so that a swap moves no row.
+    const pairOf = new Map(pairs.map((pair) => [pair.pnmId, pair]));
+    const paired = inNameOrder(desk.pnms).flatMap((pnm) => {
+      const pair = pairOf.get(pnm.id);
+      return pair ? [{ rotation, pnm, reason: pair.reason, pair }] : [];
+    });
+    return [...unpaired, ...paired];
   }, [desk, rotation]);
 }
