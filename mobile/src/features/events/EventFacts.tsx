@@ -1,5 +1,6 @@
 import type { EventPhase } from '@chapter/domain/events/schedule';
 import type { RushEvent } from '@chapter/domain/events/schema';
+import { useState } from 'react';
 import { Card } from '@/ui/Card';
 import { FactRow } from '@/ui/FactRow';
 import { formatNames, formatSpan, joinFacts, plural } from '@/ui/format';
@@ -7,9 +8,12 @@ import { Pill } from '@/ui/Pill';
 import { TYPE_LOOKS } from './looks';
 import { useMemberNames } from './people';
 
+const HOSTS_AT_FIRST = 3;
+
 export function EventFacts({ event, phase }: { event: RushEvent; phase: EventPhase }) {
   const { label, ...look } = TYPE_LOOKS[event.type];
   const hosts = useMemberNames(event.hostIds);
+  const [allHosts, setAllHosts] = useState(false);
   const room = event.capacity !== null && `room for ${plural(event.capacity, 'PNM')}`;
   return (
     <Card rows>
@@ -27,7 +31,12 @@ export function EventFacts({ event, phase }: { event: RushEvent; phase: EventPha
         <FactRow icon="location-outline" label="Where" value={event.location} />
       ) : null}
       {hosts.length > 0 && (
-        <FactRow icon="star-outline" label="Hosts" value={formatNames(hosts, hosts.length)} />
+        <FactRow
+          icon="star-outline"
+          label="Hosts"
+          value={formatNames(hosts, allHosts ? hosts.length : HOSTS_AT_FIRST)}
+          onPress={hosts.length > HOSTS_AT_FIRST ? () => setAllHosts(!allHosts) : undefined}
+        />
       )}
       {event.description ? (
         <FactRow icon="document-text-outline" label="About" value={event.description} />

@@ -27,6 +27,7 @@ export function EditTask({ params }: ScreenProps<'EditTask'>) {
   const event = useRow('events', params.eventId);
   const pnm = useRow('pnms', params.pnmId);
   const assignee = useRow('members', params.assigneeId);
+  const [openedAt] = useState(() => new Date().toISOString());
   // As first seen, so that a live change or deletion never takes away what is being typed.
   const [task, setTask] = useState(current);
   if (current && !task) setTask(current);
@@ -46,10 +47,12 @@ export function EditTask({ params }: ScreenProps<'EditTask'>) {
       </Page>
     );
   }
+  // With no due time, a task for tonight's event would be listed under Later.
+  const dueAt = event && event.startAt > openedAt ? event.startAt : null;
   const links = { eventId: event?.id ?? null, pnmId: pnm?.id ?? null };
   return (
     <TaskForm
-      initial={{ title: '', dueAt: null, assigneeIds: assignee ? [assignee.id] : [], ...links }}
+      initial={{ title: '', dueAt, assigneeIds: assignee ? [assignee.id] : [], ...links }}
     />
   );
 }

@@ -57,7 +57,7 @@ export function TaskList() {
         sections={sections}
         keyOf={idOf}
         renderItem={(task) => <TaskRow task={task} clock={clock} />}
-        header={tasks.length > 0 && <Counters items={counters} />}
+        header={counters.some(({ value }) => value > 0) && <Counters items={counters} />}
         empty={
           tasks.length === 0 ? (
             <EmptyState
