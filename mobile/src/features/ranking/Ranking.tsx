@@ -16,6 +16,7 @@ import { Notice } from '@/ui/Notice';
 import { Page } from '@/ui/Page';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { OverLimit } from './OverLimit';
 import { SuggestedOrder } from './SuggestedOrder';
 import { useRankingSelection } from './use-selection';
 import { WeightsCard } from './WeightsCard';
@@ -80,10 +81,11 @@ export function Ranking() {
     >
       {chosen.length > 0 && (
         <Notice
-          message="Only the PNMs you selected in the list are ranked."
+          message="Only the PNMs you selected are ranked."
           actions={[{ label: 'Clear the selection', onPress: () => select(undefined) }]}
         />
       )}
+      {chosen.length === 0 && <OverLimit onSelect={select} />}
       <Section title="What counts" icon="options-outline">
         <WeightsCard weights={weights} onChange={setWeights} />
       </Section>

@@ -1,6 +1,6 @@
 import { fullName, type Pnm } from '@chapter/domain/pnms/schema';
 import type { Vote } from '@chapter/domain/votes/schema';
-import { useRow, useRowsBy } from '@/data/hooks';
+import { useChapter, useRow, useRowsBy } from '@/data/hooks';
 import { useNavigator } from '@/navigation/use-navigator';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
@@ -12,6 +12,7 @@ import { Rating } from '@/ui/Stars';
 import { Text } from '@/ui/Text';
 import { usePhoto } from '../photos/use-photo';
 import { numberOf } from '../pnms/describe';
+import { stageHue } from '../pnms/stage-hue';
 import { describeTally } from './wording';
 
 const MAX_INTERESTS = 5;
@@ -22,6 +23,7 @@ export function Candidate({ vote, pnmId }: { vote: Vote; pnmId: string }) {
   const { navigate } = useNavigator();
   const events = useRowsBy('attendance', 'pnmId', pnmId).length;
   const notes = useRowsBy('notes', 'pnmId', pnmId).length;
+  const { pnmStages } = useChapter();
   if (!pnm) return null;
   const tally = vote.tallies?.[pnmId];
   const year = pnm.gradYear && `Class of ${pnm.gradYear}`;
@@ -37,7 +39,7 @@ export function Candidate({ vote, pnmId }: { vote: Vote; pnmId: string }) {
         {fullName(pnm)}
       </Text>
       <Inline wrap justify="center">
-        <Pill label={pnm.stage} hue="gray" />
+        <Pill label={pnm.stage} hue={stageHue(pnmStages, pnm.stage)} />
         {pnm.avgRating !== null && <Rating value={pnm.avgRating} />}
         <Text variant="meta">{joinFacts(plural(events, 'event'), plural(notes, 'note'))}</Text>
       </Inline>

@@ -4,6 +4,7 @@ import { useCan, useClient } from '@/data/hooks';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { useFeedback } from '@/ui/feedback';
+import { plural } from '@/ui/format';
 import { Meta } from '@/ui/Meta';
 import { Text } from '@/ui/Text';
 import { useNow } from '@/ui/use-now';
@@ -18,9 +19,11 @@ export function VoteTerms({ vote }: { vote: Vote }) {
   const canClose = useCan('closeVotes') && isOpen;
 
   async function close() {
+    const short = vote.pnmIds.filter((id) => (vote.turnout[id] ?? 0) < vote.quorum).length;
+    const warning = short > 0 ? `Too few have voted on ${plural(short, 'PNM')} for a quorum. ` : '';
     const sure = await confirm({
       title: 'Close this vote?',
-      message: `Nobody can vote afterwards, and it can't be reopened. ${IF_PASSED[vote.purpose]}`,
+      message: `${warning}Nobody can vote afterwards, and it can't be reopened. ${IF_PASSED[vote.purpose]}`,
       action: 'Close vote',
     });
     if (sure)
