@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { countInterests } from './counts';
+import { categoryOf } from './related';
 import { completeInterest } from './type-ahead';
 
 const counts = countInterests([
@@ -22,6 +23,10 @@ test('leads with what is common in the chapter, leaving out what is chosen', () 
     'Golf',
   ]);
   expect(completeInterest('ba', { counts, limit: 2 })).toEqual(['Baking', 'Basketball']);
+});
+
+test('a new chapter is offered a spread of interests, not only sports', () => {
+  expect(new Set(completeInterest('', { limit: 6 }).map(categoryOf)).size).toBe(6);
 });
 
 test("finds the chapter's own interests, later words, slang and slips", () => {

@@ -9,6 +9,9 @@ export interface TypeAheadOptions extends ChapterInterests {
   limit?: number;
 }
 
+/** For a chapter with little on file. The catalogue's own order would offer only sports. */
+const STARTERS = ['Concerts', 'Gym', 'Travel', 'Cooking', 'Basketball', 'Reading', 'Hiking'];
+
 /** Lower is better: the whole wording, the start of a name, of a later word, of another wording. */
 function fit(term: Term, words: string, letters: string): number | null {
   if (term.letters === letters) return 0;
@@ -23,7 +26,10 @@ export function completeInterest(
 ): string[] {
   const { words, letters } = searchForms(typed);
   const byFit: string[][] = [[], [], [], []];
-  for (const term of termsFor(chapter)) {
+  const counts = letters
+    ? chapter.counts
+    : [...(chapter.counts ?? []), ...STARTERS.map((name) => ({ name, count: 0 }))];
+  for (const term of termsFor({ ...chapter, counts })) {
     const rank = fit(term, words, letters);
     if (rank !== null) byFit[rank]?.push(term.name);
   }

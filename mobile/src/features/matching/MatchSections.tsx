@@ -20,11 +20,20 @@ export function MatchSections<Other>({
 }: MatchSectionsProps<Other>) {
   return (
     <>
-      <Section title="Best matches" icon="people-outline" link={link}>
+      <Section
+        title="Best matches"
+        icon="people-outline"
+        link={matches.length > 0 ? link : undefined}
+      >
         <Card rows={matches.length > 0}>{matches.length > 0 ? matches.map(renderRow) : empty}</Card>
       </Section>
       {alsoInCommon.length > 0 && (
-        <Section title="Also in common" icon="git-compare-outline" hue="blue">
+        <Section
+          title="Also in common"
+          icon="git-compare-outline"
+          hue="blue"
+          link={matches.length > 0 ? undefined : link}
+        >
           <Card rows>{alsoInCommon.map(renderRow)}</Card>
         </Section>
       )}
