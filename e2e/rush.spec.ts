@@ -62,6 +62,7 @@ test('a note offers the interests that it mentions', async ({ rush, open }) => {
   const pnm = await rush.api.post('/pnms', { firstName: 'Odalys', lastName: 'Brandt' });
   const page = await open(rush.active, `pnms/${pnm.id}`);
   await page.getByLabel('Your note').fill('Plays guitar, hates golf');
+  await expect(button(page, 'Guitar')).toBeVisible();
   await button(page, 'Suggest interests').click();
   await button(page, 'Add note').click();
   await expect

@@ -1,6 +1,7 @@
 import { interestsMentioned } from '@chapter/domain/capture/mentions';
+import { editList } from '@chapter/domain/common/lists';
 import { EMPTY_NOTE_MESSAGE, noteEdit, saysSomething } from '@chapter/domain/notes/schema';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { Button } from '@/ui/Button';
 import { Input } from '@/ui/form/Input';
 import { Inline } from '@/ui/Layout';
@@ -28,10 +29,13 @@ export function NoteFields({ value, onChange, error, placeholder, action }: Note
   const [asked, setAsked] = useState(false);
   const suggesting = asked || value.suggestedInterests.length > 0;
 
-  function suggest() {
+  const [now] = useState(Date.now);
+  const text = useDeferredValue(value.text);
+  const mentioned = useMemo(() => (text ? interestsMentioned(text, { now }) : []), [text, now]);
+
+  function suggest(add: readonly string[]) {
     setAsked(true);
-    const suggestedInterests = interestsMentioned(value.text, { now: Date.now() });
-    if (suggestedInterests.length > 0) onChange({ ...value, suggestedInterests });
+    onChange({ ...value, suggestedInterests: editList(value.suggestedInterests, { add }) });
   }
 
   return (
@@ -44,6 +48,8 @@ export function NoteFields({ value, onChange, error, placeholder, action }: Note
         placeholder={placeholder}
         value={value.text}
         error={error}
+        suggestions={editList(mentioned, { remove: value.suggestedInterests })}
+        onSuggestion={(interest) => suggest([interest])}
         onChangeText={(text) => onChange({ ...value, text })}
       />
       {suggesting && (
@@ -55,7 +61,12 @@ export function NoteFields({ value, onChange, error, placeholder, action }: Note
       )}
       <Inline wrap justify={suggesting ? 'flex-end' : 'space-between'}>
         {!suggesting && (
-          <Button label="Suggest interests" variant="quiet" small onPress={suggest} />
+          <Button
+            label="Suggest interests"
+            variant="quiet"
+            small
+            onPress={() => suggest(interestsMentioned(value.text, { now }))}
+          />
         )}
         {action}
       </Inline>
