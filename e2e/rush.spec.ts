@@ -28,8 +28,9 @@ test('the face grid hides a name until the photo is tapped', async ({ rush, open
   );
   const page = await open(rush.active, 'pnms');
   await button(page, 'Show faces').click();
+  await page.getByRole('checkbox', { name: 'Hide names' }).click();
   await page.getByPlaceholder('Search PNMs').fill(nameOf(pnm));
-  await page.getByText('Hide names').click();
+  await expect(button(page, 'Show name')).toHaveCount(1);
   await expect(button(page, 'Show name').locator('img')).toBeVisible();
   await button(page, 'Show name').click();
   await expect(button(page, nameOf(pnm)).locator('img')).toBeVisible();
