@@ -35,3 +35,15 @@ export function isTypedByHand(split: Table, lines: Table): boolean {
   const widths = new Set(split.map(({ cells }) => cells.length));
   return widths.size > 1 || widths.has(2) || firstCells.some(isWholeLine);
 }
+
+const PLACE_IN_LIST = /^ *(\d{1,4})[.)] +/;
+
+/** Takes the "1.", "2.", "3." off a numbered list, or they would pass for PNM numbers. */
+export function withoutNumbering(text: string): string {
+  // A quoted cell may hold a numbered list of its own.
+  if (!/^ *1[.)] /m.test(text) || /(?:^|[,;\t])"/m.test(text)) return text;
+  const lines = text.split('\n');
+  const places = lines.flatMap((line) => PLACE_IN_LIST.exec(line)?.[1] ?? []);
+  const countsUp = places.every((place, at) => Number(place) === at + 1);
+  return countsUp ? lines.map((line) => line.replace(PLACE_IN_LIST, '')).join('\n') : text;
+}

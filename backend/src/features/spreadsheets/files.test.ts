@@ -92,6 +92,16 @@ test.each([
   ]);
 });
 
+test('the places in a numbered list are no PNM numbers, and other numbers are', async () => {
+  const listed = await imported(undefined, { text: 'Rush\n1. Emma Abbot\n\n2) Ava Stone' });
+  expect(listed.people).toMatchObject([
+    { firstName: 'Emma', pnmNumber: null, details: [] },
+    { firstName: 'Ava', pnmNumber: null, details: [] },
+  ]);
+  const numbered = await imported(undefined, { text: '112. Emma Abbot\n114. Ava Stone' });
+  expect(numbered.people).toMatchObject([{ pnmNumber: '112' }, { pnmNumber: '114' }]);
+});
+
 test('pasted lines of free text are read like the one line', async () => {
   const text = `Jamie Rivers 202-555-0143 '30 from Austin, TX, econ major, hoops
     Ava van den Berg, class of 2029, likes hiking and baking`;

@@ -11,7 +11,7 @@ import {
   unreadable,
   type Table,
 } from '@chapter/domain/spreadsheets/table';
-import { isTypedByHand } from '@chapter/domain/spreadsheets/typed-lines';
+import { isTypedByHand, withoutNumbering } from '@chapter/domain/spreadsheets/typed-lines';
 import Papa from 'papaparse';
 
 /** Excel's own limit. Empty rows don't count toward ours, but each takes time to pass. */
@@ -54,7 +54,7 @@ function parse(text: string, config: Papa.ParseConfig<string[]>, limit: number):
 
 /** The rows of a CSV or TSV file, of pasted cells, or of lines that someone typed. */
 export async function readText(bytes: Buffer): Promise<Table> {
-  const text = (await decode(bytes)).replace(/\r+\n?/g, '\n');
+  const text = withoutNumbering((await decode(bytes)).replace(/\r+\n?/g, '\n'));
   if (text.includes('\0')) {
     throw unreadable(
       'That file is not a spreadsheet that can be read. Save it as CSV UTF-8 or XLSX',
