@@ -22,6 +22,8 @@ export interface Term {
   nameKey: string;
   /** Whether it is the interest's name and not another wording. */
   isName: boolean;
+  /** How many in the chapter list it, for a term that comes from their own interests. */
+  count?: number;
 }
 
 export function searchForms(text: string): Pick<Term, 'words' | 'letters'> {
@@ -44,7 +46,7 @@ const catalogueTerms = lazy(() => allWordings().map(({ text, entry }) => term(te
 export function termsFor({ counts = [], merges = [] }: ChapterInterests): Term[] {
   const renames = renamesOf(merges);
   return [
-    ...counts.map(({ name }) => term(name, name)),
+    ...counts.map(({ name, count }) => ({ ...term(name, name), count })),
     ...merges.flatMap(({ from, to }) => [term(to, to), term(from, to)]),
     ...catalogueTerms(),
   ].map((found) => {
