@@ -46,7 +46,8 @@ export const DoorList = memo(function DoorList({
     const newcomer = canAdd
       ? 'Type a first and last name to add someone new.'
       : 'Only an exec can add someone new.';
-    if (found) return { title: 'Nobody matches', message: newcomer };
+    const notFound = canAdd ? 'Try fewer letters, or add them as someone new.' : newcomer;
+    if (found) return { title: 'Nobody matches', message: notFound };
     if (searchable.length === 0) return { title: 'No PNMs yet', message: newcomer };
     return group === 'arrived'
       ? { title: 'Nobody is here yet', message: 'Type a few letters of a name, then tap it.' }

@@ -32,7 +32,13 @@ export function Toast({
   const keyboardTop = useKeyboardTop();
   const label = undo ? 'Undo' : isError && 'OK';
   return (
-    <View style={[StyleSheet.absoluteFill, styles.layer, { maxHeight: keyboardTop }]}>
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        label ? styles.layer : styles.passing,
+        { maxHeight: keyboardTop },
+      ]}
+    >
       <Snackbar
         visible
         role={isError ? 'alert' : 'status'}
@@ -51,6 +57,8 @@ export function Toast({
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'box-none' },
+  // With no button, it must not take a tap that is meant for the sheet or row beneath it.
+  passing: { pointerEvents: 'none' },
   position: { bottom: BOTTOM_CLEARANCE, maxWidth: 480, alignSelf: 'center' },
   bar: { borderRadius: radius.md },
   action: { minHeight: size.target },
