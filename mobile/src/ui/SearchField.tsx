@@ -1,43 +1,70 @@
-import { memo, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { makeStyles, radius, size, space, typography, useColors } from './theme';
-import { useSteady } from './use-steady';
+
+export interface SearchHandle {
+  focus(): void;
+  /** What the field holds, trimmed. */
+  query(): string;
+  replace(text: string): void;
+}
 
 export interface SearchFieldProps {
-  value: string;
-  onChangeText: (value: string) => void;
+  /** Gets the trimmed text. */
+  onSearch: (query: string) => void;
+  initial?: string;
   /** Also the field's spoken name. */
   placeholder?: string;
   /** The keyboard's Search key. The field keeps its focus, ready for the next name. */
   onSubmit?: () => void;
   autoFocus?: boolean;
-  ref?: Ref<TextInput | null>;
+  ref?: Ref<SearchHandle>;
 }
 
+/** Leaves its text to the platform's own box, so that a keystroke is painted with no redraw. */
 export function SearchField(props: SearchFieldProps) {
-  const { value, onChangeText, placeholder = 'Search', onSubmit, autoFocus, ref } = props;
+  const { onSearch, initial = '', placeholder = 'Search', onSubmit, autoFocus, ref } = props;
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  const [start, setStart] = useState({ text: initial, round: 0 });
+  const [isEmpty, setEmpty] = useState(initial === '');
   const input = useRef<TextInput>(null);
-  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
+  const query = useRef(initial);
 
-  const clear = useSteady(() => {
-    onChangeText('');
-    input.current?.focus();
-  });
+  function follow(text: string) {
+    query.current = text.trim();
+    setEmpty(text === '');
+    onSearch(query.current);
+  }
+
+  function replace(text: string) {
+    // Such a box can be cleared, but takes any other text only as it mounts.
+    if (text) setStart(({ round }) => ({ text, round: round + 1 }));
+    else input.current?.clear();
+    follow(text);
+  }
+
+  const focus = () => input.current?.focus();
+  useImperativeHandle(ref, () => ({ focus, replace, query: () => query.current }));
+
+  function clear() {
+    replace('');
+    focus();
+  }
 
   return (
     <View style={[styles.field, focused && styles.focused]}>
       <Icon name="search" size={18} color="muted" />
       <TextInput
+        key={start.round}
         ref={input}
         role="searchbox"
         aria-label={placeholder}
-        value={value}
-        onChangeText={onChangeText}
+        defaultValue={start.text}
+        onChangeText={follow}
         onSubmitEditing={onSubmit}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
@@ -54,22 +81,18 @@ export function SearchField(props: SearchFieldProps) {
         maxFontSizeMultiplier={2}
         style={styles.input}
       />
-      {value !== '' && <Clear onPress={clear} />}
+      {!isEmpty && (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          variant="plain"
+          color="muted"
+          onPress={clear}
+        />
+      )}
     </View>
   );
 }
-
-const Clear = memo(function Clear({ onPress }: { onPress(): void }) {
-  return (
-    <IconButton
-      icon="close-circle"
-      label="Clear search"
-      variant="plain"
-      color="muted"
-      onPress={onPress}
-    />
-  );
-});
 
 const useStyles = makeStyles((colors) => ({
   field: {

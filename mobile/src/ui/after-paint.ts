@@ -1,10 +1,17 @@
 import { startTransition } from 'react';
 
 /**
- * Runs `update` with the next frame, so that what it sets is drawn after that frame is painted. The
- * draw gives way to typing unless `whole` is set. Returns a way to cancel.
+ * Runs `update` once the next frame is painted. The draw that it causes gives way to typing, unless
+ * `whole` is set. Returns a way to cancel.
  */
-export function afterPaint(update: () => void, { whole = false } = {}): () => void {
-  const frame = requestAnimationFrame(() => (whole ? update() : startTransition(update)));
-  return () => cancelAnimationFrame(frame);
+export function afterPaint(update: () => void, { whole = false, delayMs = 0 } = {}): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  // A frame's own callbacks run before it is painted.
+  const frame = requestAnimationFrame(() => {
+    timer = setTimeout(() => (whole ? update() : startTransition(update)), delayMs);
+  });
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
 }

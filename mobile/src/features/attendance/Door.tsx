@@ -7,7 +7,8 @@ import type { ScreenProps } from '@/navigation/screen';
 import { useNavigator } from '@/navigation/use-navigator';
 import { IconButton } from '@/ui/IconButton';
 import { Page } from '@/ui/Page';
-import { QueryField, type QueryHandle } from '@/ui/QueryField';
+import { QueryField } from '@/ui/QueryField';
+import type { SearchHandle } from '@/ui/SearchField';
 import { useSteady } from '@/ui/use-steady';
 import { DoorList } from './DoorList';
 import { DoorTally } from './DoorTally';
@@ -25,7 +26,7 @@ export function Door({ params }: ScreenProps<'Door'>) {
 function OpenDoor({ event }: { event: RushEvent }) {
   const { navigate } = useNavigator();
   const canAdd = useCan('managePnms');
-  const field = useRef<QueryHandle>(null);
+  const field = useRef<SearchHandle>(null);
   const door = useDoor(event.id, field);
   const guests = useGuestList(event);
   const { lookUp, read, index } = useLookup(guests);

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState, type RefObject } from 'react';
 import { useClient } from '@/data/hooks';
 import { haptic } from '@/device/haptics';
 import { useFeedback } from '@/ui/feedback';
-import type { QueryHandle } from '@/ui/QueryField';
+import type { SearchHandle } from '@/ui/SearchField';
 
 /** The rows move after a check-in, so the second half of a double tap would land on a stranger. */
 const SETTLE_MS = 350;
@@ -15,7 +15,7 @@ export interface Arrival {
 }
 
 /** What a tap does at the door. A check-in clears the field, ready for the next name. */
-export function useDoor(eventId: string, field: RefObject<QueryHandle | null>) {
+export function useDoor(eventId: string, field: RefObject<SearchHandle | null>) {
   const client = useClient();
   const { attempt } = useFeedback();
   const [latest, setLatest] = useState<Arrival>();

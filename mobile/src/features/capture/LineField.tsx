@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Input } from '@/ui/form/Input';
 import { EXAMPLE_LINE } from './use-line-reader';
@@ -10,17 +10,26 @@ interface LineFieldProps {
   onBlur(): void;
 }
 
-/** Holds its own text, so that a keystroke redraws nothing else before it is painted. */
+/** Leaves its text to the platform's own box, so that a keystroke is painted with no redraw. */
 export const LineField = memo(function LineField({ initial, onChange, onBlur }: LineFieldProps) {
-  const [text, setText] = useState(initial);
+  const accepted = useRef(initial);
+  // Such a box takes a text only as it mounts, so going back to one mounts it again.
+  const [start, setStart] = useState({ text: initial, round: 0 });
+
+  function change(line: string) {
+    if (onChange(line)) accepted.current = line;
+    else setStart({ text: accepted.current, round: start.round + 1 });
+  }
+
   return (
     <Input
+      key={start.round}
       label="Type, dictate or paste"
       placeholder={EXAMPLE_LINE}
-      value={text}
-      onChangeText={(line) => onChange(line) && setText(line)}
+      defaultValue={start.text}
+      onChangeText={change}
       onBlur={onBlur}
-      autoFocus
+      autoFocus={start.round === 0}
       // A one-line box would run pasted rows together.
       multiline
       autoCorrect={false}

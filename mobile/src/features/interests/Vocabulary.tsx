@@ -71,9 +71,7 @@ export function Vocabulary() {
   return (
     <>
       <List
-        header={
-          <SearchField value={query} onChangeText={setQuery} placeholder="Search interests" />
-        }
+        header={<SearchField onSearch={setQuery} placeholder="Search interests" />}
         sections={[
           { title: 'Likely typos', items: found(typos) },
           { title: 'Merged', items: found(chapter.merges) },

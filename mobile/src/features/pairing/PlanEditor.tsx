@@ -98,8 +98,8 @@ export function PlanEditor({ event, desk }: { event: RushEvent; desk: Desk }) {
             <PlanNotices event={event} desk={desk} />
             {searchable && (
               <SearchField
-                value={query}
-                onChangeText={setQuery}
+                initial={query}
+                onSearch={setQuery}
                 placeholder="Find a PNM or an active"
               />
             )}

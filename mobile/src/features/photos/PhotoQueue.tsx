@@ -1,7 +1,7 @@
 import { guestsNeedingPhoto, needingPhoto } from '@chapter/domain/photos/queue';
 import { fullName, type Pnm } from '@chapter/domain/pnms/schema';
 import { searchPnms } from '@chapter/domain/search/pnms';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useRow, useRowsBy, useTable } from '@/data/hooks';
 import { haptic } from '@/device/haptics';
 import type { ScreenProps } from '@/navigation/screen';
@@ -11,8 +11,9 @@ import { useFeedback } from '@/ui/feedback';
 import { IconButton } from '@/ui/IconButton';
 import { List } from '@/ui/List';
 import { Page } from '@/ui/Page';
+import { QueryField } from '@/ui/QueryField';
 import { Row } from '@/ui/Row';
-import { SearchField } from '@/ui/SearchField';
+import type { SearchHandle } from '@/ui/SearchField';
 import { PnmAvatar } from './PnmAvatar';
 import { usePhotoSources } from './use-photo-sources';
 import { useSavePhoto } from './use-save-photo';
@@ -24,6 +25,7 @@ export function PhotoQueue({ params }: ScreenProps<'PhotoQueue'>) {
   const { take, choose, camera } = usePhotoSources();
   const savePhoto = useSavePhoto();
   const [query, setQuery] = useState('');
+  const field = useRef<SearchHandle>(null);
   const event = useRow('events', params.eventId);
   const checkIns = useRowsBy('attendance', 'eventId', event?.id);
   const pnms = useTable('pnms');
@@ -31,15 +33,12 @@ export function PhotoQueue({ params }: ScreenProps<'PhotoQueue'>) {
     () => (event ? guestsNeedingPhoto(pnms, checkIns) : needingPhoto([...pnms.values()])),
     [event, pnms, checkIns],
   );
-  const shown = useMemo(
-    () => (query.trim() ? searchPnms(waiting, query) : waiting),
-    [waiting, query],
-  );
+  const shown = useMemo(() => (query ? searchPnms(waiting, query) : waiting), [waiting, query]);
 
   const saveFor = (pnm: Pnm) => async (photo: string) => {
     await savePhoto(pnm.id, photo);
     haptic('success');
-    setQuery('');
+    field.current?.replace('');
     toast(`Photo of ${fullName(pnm)} saved`, { undo: () => savePhoto(pnm.id, null) });
   };
 
@@ -48,10 +47,11 @@ export function PhotoQueue({ params }: ScreenProps<'PhotoQueue'>) {
       title="Needs a photo"
       subtitle={[event?.title, `${waiting.length} to go`].filter(Boolean).join(' · ')}
       scroll={false}
-      toolbar={<SearchField value={query} onChangeText={setQuery} placeholder="Find a PNM" />}
+      toolbar={<QueryField ref={field} onSearch={setQuery} placeholder="Find a PNM" />}
     >
       <List
         items={shown}
+        query={query}
         keyOf={({ id }) => id}
         gap="sm"
         renderItem={(pnm) => (

@@ -62,7 +62,6 @@ export function ChooseSource({ text, onChangeText, onChoose }: ChooseSourceProps
             label="Cells, or one person on each line"
             placeholder={'Jamie Rivers 202-555-0143\nAva Stone ava@example.edu'}
             multiline
-            numberOfLines={5}
             autoCapitalize="none"
             autoCorrect={false}
             value={text}

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { makeStyles, size, space, typography, useColors } from '../theme';
 import { Labelled, layout, useBoxStyles, type LabelledProps } from './Labelled';
+import { textAreaStyles } from './text-area-styles';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -50,7 +51,14 @@ export function Input(props: InputProps) {
   return (
     <View>
       <Labelled label={hideLabel ? undefined : label} {...{ hint, error, required }}>
-        <View style={[box.box, focused && box.focused, error ? box.invalid : null]}>
+        <View
+          style={[
+            box.box,
+            focused && box.focused,
+            error ? box.invalid : null,
+            input.multiline && textAreaStyles.box,
+          ]}
+        >
           {icon && (
             <View style={styles.icon}>
               <Icon name={icon} />
@@ -76,7 +84,7 @@ export function Input(props: InputProps) {
               setFocused(false);
               input.onBlur?.(event);
             }}
-            style={[styles.input, input.multiline && styles.multiline]}
+            style={[styles.input, input.multiline && textAreaStyles.input]}
           />
           {secret && (
             <IconButton
@@ -115,5 +123,4 @@ const useStyles = makeStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: size.control * 2, textAlignVertical: 'top' },
 }));
