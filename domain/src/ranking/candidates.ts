@@ -3,16 +3,13 @@ import { groupBy } from '../common/lists';
 import { forEachSharer, inPlay } from '../matching/people';
 import { scoreOf } from '../matching/score';
 import type { Member } from '../members/schema';
-import type { Note } from '../notes/schema';
 import type { Pnm } from '../pnms/schema';
 
 const BEST_MATCHES = 3;
 
-export interface Rating {
-  raterId: string;
-  pnmId: string;
-  stars: number;
-}
+export type RatingsByPnm = Iterable<
+  readonly [pnmId: string, ratings: readonly { raterId: string; stars: number }[]]
+>;
 
 /** All that the ranker learns of a PNM: no name, phone, email or photo. Null is "unknown". */
 export interface Candidate {
@@ -25,7 +22,7 @@ export interface Candidate {
 export interface RankerInput {
   candidates: Candidate[];
   /** On every PNM, since each one tells how harsh its rater is. */
-  ratings: Rating[];
+  ratings: RatingsByPnm;
   /** Events at which anyone was checked in. */
   eventsHeld: number;
 }
@@ -44,13 +41,13 @@ function interestMatch(pnm: Pnm, members: readonly Member[]): number | null {
 
 interface Records {
   members: readonly Member[];
-  notes: readonly Pick<Note, 'authorId' | 'pnmId' | 'rating'>[];
+  ratings: RatingsByPnm;
   attendance: readonly Pick<Attendance, 'eventId' | 'pnmId'>[];
 }
 
 export function rankerInput(
   pnms: readonly Pnm[],
-  { members, notes, attendance }: Records,
+  { members, ratings, attendance }: Records,
 ): RankerInput {
   const listing = inPlay({ members, pnms }).members.filter(({ interests }) => interests.length > 0);
   const checkIns = groupBy(attendance, ({ pnmId }) => pnmId);
@@ -61,9 +58,7 @@ export function rankerInput(
       eventsAttended: checkIns.get(pnm.id)?.length ?? 0,
       interestMatch: interestMatch(pnm, listing),
     })),
-    ratings: notes
-      .filter(({ rating }) => rating)
-      .map(({ authorId, pnmId, rating }) => ({ raterId: authorId, pnmId, stars: rating ?? 0 })),
+    ratings,
     eventsHeld: new Set(attendance.map(({ eventId }) => eventId)).size,
   };
 }

@@ -1,5 +1,5 @@
 import { groupBy } from '../common/lists';
-import type { Rating } from './candidates';
+import type { RatingsByPnm } from './candidates';
 
 /** Each estimate starts as if it had this many average ratings, so that few ratings move it little. */
 const PRIOR_RATINGS = 2;
@@ -23,11 +23,11 @@ interface Party {
 const newParty = (): Party => ({ offset: 0, totalStars: 0, others: [] });
 
 /** One member has one say on a PNM, however many notes they write. */
-function partiesTo(ratings: readonly Rating[]) {
+function partiesTo(ratings: RatingsByPnm) {
   const pnms = new Map<string, Party>();
   const raters = new Map<string, Party>();
   let [says, totalStars] = [0, 0];
-  for (const [pnmId, received] of groupBy(ratings, ({ pnmId }) => pnmId)) {
+  for (const [pnmId, received] of ratings) {
     const pnm = newParty();
     pnms.set(pnmId, pnm);
     for (const [raterId, own] of groupBy(received, ({ raterId }) => raterId)) {
@@ -49,7 +49,7 @@ function partiesTo(ratings: readonly Rating[]) {
  * Explains each rating as the chapter's mean, plus the PNM's standing, plus the rater's generosity,
  * estimating the last two in turn. Unrated PNMs are left out.
  */
-export function fairRatings(ratings: readonly Rating[]): Map<string, FairRating> {
+export function fairRatings(ratings: RatingsByPnm): Map<string, FairRating> {
   const { pnms, raters, overall } = partiesTo(ratings);
   const inTurn = [...raters.values(), ...pnms.values()];
   for (let round = 0; round < ROUNDS; round++) {

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { groupBy } from '../common/lists';
 import { rankerInput } from './candidates';
 import { rankCandidates } from './rank';
 import { withoutContactDetails } from './summary';
@@ -19,7 +20,11 @@ const order = (candidates, weights, more) =>
 describe('by rating', () => {
   const rate = (raterId, stars, ...pnmIds) => pnmIds.map((pnmId) => ({ raterId, pnmId, stars }));
   const byRating = (ids, ...ratings) =>
-    order(ids.map(candidate), { rating: 1 }, { ratings: ratings.flat() });
+    order(
+      ids.map(candidate),
+      { rating: 1 },
+      { ratings: groupBy(ratings.flat(), ({ pnmId }) => pnmId) },
+    );
   const others = ['p', 'q', 'r', 's', 't', 'u'];
 
   test("a harsh rater's 4 beats a generous rater's 5", () => {
@@ -92,7 +97,7 @@ test('interest match is the mean of the three best scores, and the input has no 
     email: 'a@example.edu',
     photoUrl: '/photos/a',
   };
-  expect(rankerInput([pnm], { members, notes: [], attendance: [] }).candidates).toEqual([
+  expect(rankerInput([pnm], { members, ratings: [], attendance: [] }).candidates).toEqual([
     { id: 'a', gpa: 3, eventsAttended: 0, interestMatch: (1 + 1 / 2 + 1 / 4) / 3 },
   ]);
 });

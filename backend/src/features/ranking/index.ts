@@ -8,6 +8,7 @@ import { builtInSummary } from '@chapter/domain/ranking/summary';
 import type { Feature } from '../feature';
 import { requirePnm, requirePnms } from '../pnms/queries';
 import { modelSummariser } from './model';
+import { readRatings } from './ratings';
 
 export const ranking: Feature = {
   routes(api, { settings, log, listings }) {
@@ -20,14 +21,9 @@ export const ranking: Feature = {
         ? await requirePnms(store, pnmIds)
         : (await listings.read(store, 'pnms')).filter((pnm) => !isCut(pnm));
       if (pnms.length > MAX_RANKED) throw invalid('pnmIds', TOO_MANY_TO_RANK);
-      const notes = await store.db
-        .selectFrom('notes')
-        .select(['authorId', 'pnmId', 'rating'])
-        .where('chapterId', '=', store.chapterId)
-        .execute();
       return rankCandidates(
         rankerInput(pnms, {
-          notes,
+          ratings: await readRatings(store),
           members: await listings.read(store, 'members'),
           attendance: await store.list('attendance'),
         }),

@@ -69,6 +69,26 @@ test('takes 500 PNMs, and refuses 501 or no weight', async () => {
   });
 });
 
+test('the sort counts each rater once, and no note without a rating', async () => {
+  const { exec, active, addPnm } = await server.newChapter();
+  const [liked, doubted, unrated] = [await addPnm(), await addPnm(), await addPnm()];
+  for (const [author, { id: pnmId }, rating] of [
+    [exec, liked, 5],
+    [active, liked, 5],
+    [active, liked, 4],
+    [exec, doubted, 1],
+    [active, doubted, undefined],
+    [active, unrated, undefined],
+  ])
+    await author.post('/notes', { pnmId, rating, text: 'Met at dinner' });
+  const weights = { rating: 1, attendance: 0, gpa: 0, interestMatch: 0 };
+  expect(await exec.post('/ai-sort', { weights })).toMatchObject([
+    { pnmId: liked.id, reason: expect.stringMatching(/rating 4\.\d from 2 members$/) },
+    { pnmId: unrated.id, reason: 'Not rated yet' },
+    { pnmId: doubted.id, reason: expect.stringMatching(/rating 2\.\d from 1 member$/) },
+  ]);
+});
+
 test('the model summarises notes without contact details, and the answer says what made it', async () => {
   const { active, addPnm } = await server.newChapter();
   const { id: pnmId } = await addPnm({ interests: ['Golf'] });
