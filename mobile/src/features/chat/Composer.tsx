@@ -1,5 +1,6 @@
 import { fullName } from '@chapter/domain/pnms/schema';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import * as z from 'zod';
 import { messageOf } from '@/data/errors';
 import { useClient, useRow, useStored } from '@/data/hooks';
@@ -8,6 +9,7 @@ import { ErrorLine } from '@/ui/form/Labelled';
 import { MessageBox } from '@/ui/form/MessageBox';
 import { IconButton } from '@/ui/IconButton';
 import { Inline, Stack } from '@/ui/Layout';
+import { MentionOffers } from './MentionOffers';
 import { MentionSheet } from './MentionSheet';
 
 const draftSchema = z.object({ text: z.string(), pnmId: z.string().optional() });
@@ -19,6 +21,7 @@ export function Composer({ channelId, onSent }: { channelId: string; onSent: () 
   const mentioned = useRow('pnms', draft.pnmId);
   const [picking, setPicking] = useState(false);
   const [error, setError] = useState<string>();
+  const box = useRef<TextInput>(null);
   const isBlank = draft.text.trim() === '';
 
   async function send() {
@@ -42,6 +45,13 @@ export function Composer({ channelId, onSent }: { channelId: string; onSent: () 
   return (
     <Stack gap="xs" grow>
       {error ? <ErrorLine message={error} /> : null}
+      <MentionOffers
+        text={draft.text}
+        onPick={({ id }, text) => {
+          setDraft({ text, pnmId: id });
+          box.current?.focus();
+        }}
+      />
       {mentioned && (
         <Inline>
           <Chip
@@ -54,6 +64,7 @@ export function Composer({ channelId, onSent }: { channelId: string; onSent: () 
       <Inline gap="xs" align="flex-end">
         <IconButton icon="at" label="Mention a PNM" onPress={() => setPicking(true)} />
         <MessageBox
+          ref={box}
           label="Message"
           value={draft.text}
           onChangeText={(text) => setDraft({ ...draft, text })}

@@ -39,6 +39,21 @@ test('a channel shows mentions, and a message sent offline as pending', async ()
   expect(opened).toEqual([{ name: 'Pnm', params: { id: 'ava' } }]);
 });
 
+test('a typed @ offers PNMs, and one that is picked is named and mentioned', async () => {
+  await renderScreen(<Conversation params={{ id: 'all' }} />, {
+    ...seed,
+    rows: { ...seed.rows, pnms: [samplePnm({ firstName: 'Maya', lastName: 'Ortiz' })] },
+  });
+  for (const text of ['Write to me@may', 'Meet @ may', 'She is @rowing_mo', '@may is here now']) {
+    await typeInto('Message', text);
+    expect(screen.queryByText('Maya Ortiz')).toBeNull();
+  }
+  await typeInto('Message', 'Who met @maya or');
+  await press('Maya Ortiz');
+  expect(screen.getByLabelText('Message').props.value).toBe('Who met Maya Ortiz ');
+  expect(screen.getByRole('button', { name: 'Remove Maya Ortiz' })).toBeTruthy();
+});
+
 test('a message that is too long stays in the box, with the reason', async () => {
   await renderScreen(<Conversation params={{ id: 'all' }} />, seed);
   await typeInto('Message', 'x'.repeat(4001));

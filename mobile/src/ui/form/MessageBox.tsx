@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { makeStyles, size, space, typography, useColors } from '../theme';
 import { useBoxStyles } from './Labelled';
@@ -9,10 +9,11 @@ interface MessageBoxProps {
   value: string;
   onChangeText: (text: string) => void;
   onSend: () => void;
+  ref?: Ref<TextInput>;
 }
 
 /** A text box that starts one line tall and grows, for a row with a Send button. */
-export function MessageBox({ label, value, onChangeText, onSend }: MessageBoxProps) {
+export function MessageBox({ label, value, onChangeText, onSend, ref }: MessageBoxProps) {
   const colors = useColors();
   const box = useBoxStyles();
   const styles = useStyles();
@@ -22,6 +23,7 @@ export function MessageBox({ label, value, onChangeText, onSend }: MessageBoxPro
     <View style={[box.box, focused && box.focused, styles.fill]}>
       <TextInput
         {...traits}
+        ref={ref}
         multiline
         aria-label={label}
         placeholder={label}
