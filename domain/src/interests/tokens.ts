@@ -44,7 +44,7 @@ function wordKey(word: string): string {
   return singular(/^[a-z0-9]+$/.test(lower) ? lower : fold(word).replace(/[. ]/g, ''));
 }
 
-export const isBreak = ({ key }: Token): boolean => key === ',' || key === '.';
+const isBreak = ({ key }: Token): boolean => key === ',' || key === '.';
 
 /** Words, with one break for each stretch of punctuation between them. */
 export function tokenize(typed: string): Token[] {

@@ -6,7 +6,7 @@ import { holdersAmong, inPlay, type People } from './people';
 import { isMatch, jaccard, sharedKeys } from './score';
 import { traitsOf, type Person } from './traits';
 
-export const MAX_MATCHES = 10;
+const MAX_MATCHES = 10;
 
 export interface Match<Other> extends CommonGround {
   person: Other;

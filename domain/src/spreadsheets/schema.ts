@@ -92,7 +92,7 @@ const question = z.object({
 });
 export type Question = z.infer<typeof question>;
 
-export const rowReport = z.object({
+const rowReport = z.object({
   row: z.number(),
   outcome: z.enum(OUTCOMES),
   /** Null for a skipped row, and in a preview for someone who is yet to be created. */

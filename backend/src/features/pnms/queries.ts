@@ -8,10 +8,7 @@ import type { Writer } from '../../store/writer';
 import { requireMembers } from '../members/queries';
 
 /** The PNM that each id now stands for: an id that was merged away leads to the survivor. */
-export async function resolvePnms(
-  store: Reader,
-  ids: readonly string[],
-): Promise<Map<string, Pnm>> {
+async function resolvePnms(store: Reader, ids: readonly string[]): Promise<Map<string, Pnm>> {
   const found = new Map((await store.list('pnms', { id: ids })).map((pnm) => [pnm.id, pnm]));
   if (ids.every((id) => found.has(id))) return found;
 
