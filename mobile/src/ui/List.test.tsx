@@ -22,7 +22,7 @@ const drawn = () => screen.queryAllByText(/^A/).length;
 function drawAll() {
   for (let before = -1; before !== drawn();) {
     before = drawn();
-    act(() => jest.advanceTimersByTime(100));
+    act(() => jest.runAllTimers());
   }
 }
 
