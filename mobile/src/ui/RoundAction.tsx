@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, View } from 'react-native';
+import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -46,8 +46,9 @@ function usePulse() {
   const [progress] = useState(() => new Animated.Value(1));
   useEffect(() => {
     let mounted = true;
-    const spread = Animated.timing(progress, { toValue: 1, duration: 2400, useNativeDriver: true });
-    const reset = Animated.timing(progress, { toValue: 0, duration: 0, useNativeDriver: true });
+    const useNativeDriver = Platform.OS !== 'web';
+    const spread = Animated.timing(progress, { toValue: 1, duration: 2400, useNativeDriver });
+    const reset = Animated.timing(progress, { toValue: 0, duration: 0, useNativeDriver });
     const pulse = Animated.sequence([reset, spread, reset, spread]);
     void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {
       if (mounted && !reduced) pulse.start();
