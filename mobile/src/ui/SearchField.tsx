@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
+import { afterPaint } from './after-paint';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { makeStyles, radius, size, space, typography, useColors } from './theme';
@@ -36,7 +37,7 @@ export function SearchField(props: SearchFieldProps) {
 
   function follow(text: string) {
     query.current = text.trim();
-    setEmpty(text === '');
+    afterPaint(() => setEmpty(text === ''));
     onSearch(query.current);
   }
 

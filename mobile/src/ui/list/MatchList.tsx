@@ -11,7 +11,7 @@ import { drawEntry, useEntries, useSpacing, type ListContent } from './entries';
 import { useInSteps } from './use-in-steps';
 
 const LEAST_ROW_HEIGHT = 52;
-const ROWS_A_STEP = 3;
+const ROWS_A_STEP = 2;
 
 /**
  * What a search found, a screenful at a time. It measures nothing, so unlike a virtualised list it
