@@ -72,6 +72,24 @@ test('a draft survives a reload, and its mention is a card until the PNM is dele
   await expect(sent).toContainText('Removed PNM');
 });
 
+test('namesakes offered for a typed @ are told apart, and a double tap keeps the mention', async ({
+  chapter,
+  open,
+}) => {
+  const name = { firstName: 'Mary Kate', lastName: 'Van Berg' };
+  await chapter.addPnm({ ...name, hometown: 'Austin, TX' });
+  const pnm = await chapter.addPnm({ ...name, hometown: 'Reno, NV' });
+  const all = await channelId(chapter, 'all');
+  const page = await open(chapter.active, `chat/${all}`);
+  await box(page).fill('Who met @mary kate van ');
+  await expect(page.getByRole('button', { name: /Van Berg · Austin/ })).toBeVisible();
+  await page.getByRole('button', { name: /Van Berg · Reno/ }).dblclick();
+  await button(page, 'Send').click();
+  await expect
+    .poll(() => chapter.admin.get(`/channels/${all}/messages`))
+    .toMatchObject([{ mentionPnmId: pnm.id }]);
+});
+
 test("a PNM's page starts their thread, which others find in Chat", async ({ chapter, open }) => {
   const pnm = await chapter.addPnm({ firstName: 'Ava', lastName: 'Stone' });
   const other = await open(chapter.exec, 'chat');

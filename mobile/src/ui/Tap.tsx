@@ -33,7 +33,7 @@ const pressOnSpace = (onPress: TapProps['onPress']) => ({
 
 /** The base of everything pressable. Never put one inside another. */
 export function Tap({ onPress, label, role = 'button', repeatable, style, ...rest }: TapProps) {
-  const pressOnce = useSingleTap(onPress);
+  const pressOnce = useSingleTap(() => onPress?.());
   const isChoice = CHOICE_ROLES.includes(role);
   return (
     <Pressable

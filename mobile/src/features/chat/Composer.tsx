@@ -9,6 +9,7 @@ import { ErrorLine } from '@/ui/form/Labelled';
 import { MessageBox } from '@/ui/form/MessageBox';
 import { IconButton } from '@/ui/IconButton';
 import { Inline, Stack } from '@/ui/Layout';
+import { useSingleTap } from '@/ui/use-single-tap';
 import { MentionOffers } from './MentionOffers';
 import { MentionSheet } from './MentionSheet';
 
@@ -22,6 +23,8 @@ export function Composer({ channelId, onSent }: { channelId: string; onSent: () 
   const [picking, setPicking] = useState(false);
   const [error, setError] = useState<string>();
   const box = useRef<TextInput>(null);
+  // The chip that removes a mention takes the place of the offer, where a double tap would land.
+  const changeMention = useSingleTap(setDraft);
   const isBlank = draft.text.trim() === '';
 
   async function send() {
@@ -48,7 +51,7 @@ export function Composer({ channelId, onSent }: { channelId: string; onSent: () 
       <MentionOffers
         text={draft.text}
         onPick={({ id }, text) => {
-          setDraft({ text, pnmId: id });
+          changeMention({ text, pnmId: id });
           box.current?.focus();
         }}
       />
@@ -57,7 +60,7 @@ export function Composer({ channelId, onSent }: { channelId: string; onSent: () 
           <Chip
             icon="at"
             label={fullName(mentioned)}
-            onRemove={() => setDraft({ text: draft.text })}
+            onRemove={() => changeMention({ text: draft.text })}
           />
         </Inline>
       )}

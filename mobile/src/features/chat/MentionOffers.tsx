@@ -3,10 +3,12 @@ import { matchingPnms } from '@chapter/domain/search/pnms';
 import { useRows } from '@/data/hooks';
 import { Chip } from '@/ui/Chip';
 import { ChipRow } from '@/ui/ChipRow';
+import { joinFacts } from '@/ui/format';
+import { distinguishingFacts } from '../pnms/describe';
 
 const MAX_OFFERS = 6;
-/** An @ that starts a word, and up to two words after it at the end of the text. */
-const TYPED_MENTION = /(?<=^|\s)@([^\s@]+(?: [^\s@]+)?)$/;
+/** An @ that starts a word, and up to five words after it at the end of the text. */
+const TYPED_MENTION = /(?<=^|\s)@([^\s@]+(?: [^\s@]+){0,4}) ?$/;
 
 interface MentionOffersProps {
   text: string;
@@ -20,13 +22,15 @@ export function MentionOffers({ text, onPick }: MentionOffersProps) {
   const typed = TYPED_MENTION.exec(text);
   const offered = typed?.[1] ? matchingPnms(pnms, typed[1]).slice(0, MAX_OFFERS) : [];
   if (!typed || offered.length === 0) return null;
+  const hasNamesake = (pnm: Pnm) =>
+    offered.some((other) => other !== pnm && fullName(other) === fullName(pnm));
   return (
-    <ChipRow>
+    <ChipRow key={typed[1]}>
       {offered.map((pnm) => (
         <Chip
           key={pnm.id}
           icon="add"
-          label={fullName(pnm)}
+          label={joinFacts(fullName(pnm), hasNamesake(pnm) && distinguishingFacts(pnm))}
           onPress={() => onPick(pnm, `${text.slice(0, typed.index)}${fullName(pnm)} `)}
         />
       ))}
