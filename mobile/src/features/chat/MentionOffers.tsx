@@ -25,7 +25,7 @@ export function MentionOffers({ text, onPick }: MentionOffersProps) {
   const hasNamesake = (pnm: Pnm) =>
     offered.some((other) => other !== pnm && fullName(other) === fullName(pnm));
   return (
-    <ChipRow key={typed[1]}>
+    <ChipRow key={typed[1]} wrap={offered.some(hasNamesake)}>
       {offered.map((pnm) => (
         <Chip
           key={pnm.id}
