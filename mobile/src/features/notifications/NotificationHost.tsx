@@ -29,7 +29,11 @@ export function NotificationHost() {
   useEffect(() => {
     const pushed = new Set(pushedIds);
     const fresh = unseen.filter(({ id }) => !pushed.has(id));
-    if (fresh.length === 0 && pushed.size === unseen.length) return;
+    if (fresh.length === 0 && pushed.size === unseen.length) {
+      // The app may have closed between storing the ids and storing the badge.
+      changeBadge(client, () => unseen.length);
+      return;
+    }
     // Waits a turn, in which a channel that is open marks its new message as read.
     const timer = setTimeout(() => {
       setPushedIds(unseen.map(({ id }) => id));
