@@ -29,14 +29,11 @@ export function NotificationHost() {
   useEffect(() => {
     const pushed = new Set(pushedIds);
     const fresh = unseen.filter(({ id }) => !pushed.has(id));
-    if (fresh.length === 0 && pushed.size === unseen.length) {
-      // The app may have closed between storing the ids and storing the badge.
-      changeBadge(client, () => unseen.length);
-      return;
-    }
     // Waits a turn, in which a channel that is open marks its new message as read.
     const timer = setTimeout(() => {
-      setPushedIds(unseen.map(({ id }) => id));
+      if (fresh.length > 0 || pushed.size !== unseen.length)
+        setPushedIds(unseen.map(({ id }) => id));
+      // Set even with nothing new: the app may have closed between storing the ids and the badge.
       changeBadge(client, () => unseen.length - fresh.length);
       for (const { title, body } of fresh) void push.send(memberId, title, body);
     });
